@@ -1,0 +1,3 @@
+export { colors, getTint, type ColorName } from './colors';
+export { radius, sizes, spacing } from './layout';
+export { textVariants, type TextVariant } from './typography';
