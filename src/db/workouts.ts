@@ -1,0 +1,48 @@
+import type { DateRange } from '../domain/dates';
+import type { Workout } from '../domain/workouts';
+import type { SqlExecutor } from '../platform/database';
+
+interface WorkoutRow {
+  id: string;
+  date: string;
+  started_at_ms: number;
+  type: Workout['type'];
+  duration_min: number;
+  distance_km: number | null;
+  kcal: number;
+  source: Workout['source'];
+}
+
+function mapWorkoutRow(row: WorkoutRow): Workout {
+  return {
+    id: row.id,
+    date: row.date,
+    startedAtMs: row.started_at_ms,
+    type: row.type,
+    durationMin: row.duration_min,
+    distanceKm: row.distance_km,
+    kcal: row.kcal,
+    source: row.source,
+  };
+}
+
+export async function listWorkouts(
+  executor: SqlExecutor,
+  { startDate, endDate }: DateRange,
+): Promise<Workout[]> {
+  const rows = await executor.execute<WorkoutRow>(
+    'SELECT * FROM workouts WHERE date BETWEEN ? AND ? ORDER BY date, started_at_ms',
+    [startDate, endDate],
+  );
+  return rows.map(mapWorkoutRow);
+}
+
+export async function upsertWorkouts(executor: SqlExecutor, workouts: Workout[]): Promise<void> {
+  await executor.execute(
+    `REPLACE INTO workouts (id, date, started_at_ms, type, duration_min, distance_km, kcal, source)
+     SELECT value ->> 'id', value ->> 'date', value ->> 'startedAtMs', value ->> 'type',
+            value ->> 'durationMin', value ->> 'distanceKm', value ->> 'kcal', value ->> 'source'
+     FROM json_each(?)`,
+    [JSON.stringify(workouts)],
+  );
+}
