@@ -1,0 +1,32 @@
+import type { CommonFoodRow } from './commonFoodRow';
+
+export const BREADS: CommonFoodRow[] = [
+  ['18069', 'White bread', { slice: 29 }, ['bread']],
+  ['18075', 'Whole wheat bread', { slice: 32 }, ['wholemeal bread', 'brown bread', 'wheat bread']],
+  ['18070', 'Toast', { slice: 26 }, ['white toast']],
+  ['18076', 'Whole wheat toast', { slice: 28 }, ['wholemeal toast', 'brown toast']],
+  ['28397', 'Multigrain bread', { slice: 26 }, ['whole grain bread', 'granary bread']],
+  ['18060', 'Rye bread', { slice: 32 }],
+  [
+    '18029',
+    'Sourdough or French bread',
+    { slice: 50 },
+    ['sourdough', 'sourdough bread', 'french bread', 'baguette'],
+  ],
+  ['18001', 'Bagel', { medium: 105 }, ['plain bagel']],
+  ['18258', 'English muffin', { muffin: 57 }],
+  ['18342', 'Bread roll', { roll: 43 }, ['roll', 'dinner roll', 'bap']],
+  ['18350', 'Burger bun', { bun: 44 }, ['bun', 'hamburger bun', 'hot dog bun']],
+  ['18239', 'Croissant', { medium: 57 }],
+  ['18364', 'Flour tortilla', { medium: 49 }, ['tortilla', 'wrap', 'tortilla wrap']],
+  ['18363', 'Corn tortilla', { medium: 24 }],
+  ['18041', 'Pita', { pita: 60 }, ['pitta', 'pita bread', 'pitta bread']],
+  ['28307', 'Naan', { piece: 90 }, ['naan bread']],
+  ['28285', 'Chapati', { piece: 43 }, ['roti']],
+  ['18963', 'Garlic bread', { slice: 43 }],
+  ['18024', 'Cornbread', { piece: 65 }, ['corn bread']],
+  ['18016', 'Buttermilk biscuit', { biscuit: 60 }],
+  ['18293', 'Pancake', { medium: 38, large: 77 }],
+  ['18367', 'Waffle', { waffle: 75 }],
+  ['18269', 'French toast', { slice: 65 }, ['eggy bread']],
+];

@@ -1,0 +1,60 @@
+import type { MealItem } from '../meals';
+import type { Food, FoodAmount } from './food';
+import { type Portion, resolveGenericPortion, resolvePortion } from './resolvePortion';
+
+const REFERENCE_GRAMS = 100;
+
+/** An item whose kcal the user must enter, because its food or its weight is unknown. */
+export type IncompleteItem = Omit<MealItem, 'kcal'> & { kcal: null };
+
+/**
+ * Returns `amount` of `food`, by default its natural portion. The item is incomplete if the food
+ * has no weight for the unit, as with "1 slice" of rice.
+ */
+export function createFoodItem(
+  food: Food,
+  amount: FoodAmount | null = null,
+): MealItem | IncompleteItem {
+  const portion = resolvePortion(food, amount ?? getNaturalAmount(food));
+  const item = createItemWithoutNutrients(food.name, portion);
+  if (portion.grams === null) {
+    return item;
+  }
+  const scale = portion.grams / REFERENCE_GRAMS;
+  return {
+    ...item,
+    kcal: Math.round(food.per100g.kcal * scale),
+    proteinG: roundToTenth(food.per100g.proteinG * scale),
+    carbsG: roundToTenth(food.per100g.carbsG * scale),
+    fatG: roundToTenth(food.per100g.fatG * scale),
+  };
+}
+
+export function createUnmatchedItem(name: string, amount: FoodAmount | null): IncompleteItem {
+  const portion = amount ? resolveGenericPortion(amount) : { grams: null, portionLabel: null };
+  return createItemWithoutNutrients(name.charAt(0).toUpperCase() + name.slice(1), portion);
+}
+
+function getNaturalAmount(food: Food): FoodAmount {
+  const [unit] = Object.keys(food.gramsByUnit);
+  return unit ? { quantity: 1, unit } : { quantity: REFERENCE_GRAMS, unit: 'g' };
+}
+
+function createItemWithoutNutrients(
+  name: string,
+  { grams, portionLabel }: Portion,
+): IncompleteItem {
+  return {
+    name,
+    grams: grams === null ? null : roundToTenth(grams),
+    portionLabel,
+    kcal: null,
+    proteinG: null,
+    carbsG: null,
+    fatG: null,
+  };
+}
+
+function roundToTenth(value: number): number {
+  return Math.round(value * 10) / 10;
+}
