@@ -32,6 +32,10 @@ export function identifyCommonFood(index: FoodIndex, text: string): Food | undef
     .food;
 }
 
+export function hasPreparationWord(text: string): boolean {
+  return PREPARATION_WORD.test(text);
+}
+
 function identifyUsdaFood(index: FoodIndex, text: string): Food | undefined {
   const matches = index.usdaDescriptions.findMatches(index.vocabulary.buildQuery(text));
   return matches.find(match => match.cost === EXACT_COST && coversDescription(match))?.name.food;
