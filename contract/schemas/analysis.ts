@@ -28,7 +28,7 @@ export const mealAnalysisSchema: z.ZodType<{ items: AnalysedItem[] }> = z.object
       z.object({
         name: z.string().trim().min(1).max(MAX_ITEM_NAME_LENGTH),
         grams: gramsSchema.min(1),
-        kcal: z.int().min(0).max(MAX_ITEM_KCAL),
+        kcal: z.number().min(0).max(MAX_ITEM_KCAL).overwrite(Math.round),
         proteinG: gramsSchema,
         carbsG: gramsSchema,
         fatG: gramsSchema,
@@ -39,6 +39,9 @@ export const mealAnalysisSchema: z.ZodType<{ items: AnalysedItem[] }> = z.object
 
 export const exerciseAnalysisSchema: z.ZodType<{ exercise: AnalysedExercise | null }> = z.object({
   exercise: z
-    .object({ type: z.enum(WORKOUT_TYPES), durationMin: z.int().min(1).max(MAX_DURATION_MIN) })
+    .object({
+      type: z.enum(WORKOUT_TYPES),
+      durationMin: z.number().min(1).max(MAX_DURATION_MIN).overwrite(Math.round),
+    })
     .nullable(),
 });

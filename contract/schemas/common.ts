@@ -22,7 +22,10 @@ export const emailSchema = createTextSchema(parseEmail, 'must be one email addre
 // ISO 8601 has a year 0, which PostgreSQL refuses.
 export const dateSchema = z.iso.date().refine(date => date >= '1970', 'must be in 1970 or later');
 
-const receiptFieldSchema = z.string().min(1).max(MAX_RECEIPT_FIELD_LENGTH);
+const receiptFieldSchema = z
+  .string()
+  .max(MAX_RECEIPT_FIELD_LENGTH)
+  .regex(/^[!-~]+$/, 'must be printable ASCII');
 
 export const receiptSchema: z.ZodType<StoreReceipt | null> = z
   .discriminatedUnion('store', [

@@ -1,0 +1,55 @@
+import express from 'express';
+import pino from 'pino';
+import { createApp } from '../server/src/createApp';
+import { createPool } from '../server/src/db/createPool';
+import { migrateDatabase } from '../server/src/db/migrateDatabase';
+import { startServer } from '../server/src/http/startServer';
+import { systemClock } from '../server/src/utils/clock';
+import { allowLoopbackOrigins } from './server/allowLoopbackOrigins';
+import { createDatabaseIfMissing } from './server/databases';
+import { getDatabaseUrl } from './server/databaseUrl';
+import { DEVELOPMENT_CONFIG } from './server/developmentConfig';
+import { FakeMailer } from './server/FakeMailer';
+import { fakeModelClient } from './server/fakeModelClient';
+import { testReceiptVerifier } from './server/testReceiptVerifier';
+
+async function runDevelopmentServer(): Promise<void> {
+  const databaseUrl = getDatabaseUrl();
+  try {
+    await createDatabaseIfMissing(databaseUrl);
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    console.log(
+      `The API is off: PostgreSQL is not available at DATABASE_URL (${message || code}). ` +
+        'The preview uses its fake API instead. The README shows how to set up the database.',
+    );
+    return;
+  }
+  await migrateDatabase(databaseUrl);
+
+  const logger = pino({ level: 'warn' });
+  const mailer = new FakeMailer();
+  const app = express()
+    .use(allowLoopbackOrigins)
+    .get('/dev/mail', (_request, response) => response.json(mailer.sentMails))
+    .use(
+      createApp({
+        pool: createPool(databaseUrl, logger),
+        mailer,
+        modelClient: fakeModelClient,
+        receiptVerifier: testReceiptVerifier,
+        clock: systemClock,
+        logger,
+        config: DEVELOPMENT_CONFIG,
+      }),
+    );
+
+  const port = Number(process.env.PORT || 3000);
+  const { url } = await startServer(app, { host: '127.0.0.1', port });
+  console.log(`The API is running at ${url}. Sign-in codes appear here.`);
+}
+
+runDevelopmentServer().catch(error => {
+  console.error(error);
+  process.exit(1);
+});

@@ -1,0 +1,28 @@
+import { Pool, TypeOverrides, types } from 'pg';
+import type { Logger } from 'pino';
+import { describeError } from '../http/logging';
+
+const TIMEOUT_MS = 5000;
+
+export function createPool(databaseUrl: string, logger: Logger): Pool {
+  // By default pg turns a DATE into midnight in the server's time zone, which shifts it in JSON.
+  const typeOverrides = new TypeOverrides();
+  typeOverrides.setTypeParser(types.builtins.DATE, date => date);
+
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: TIMEOUT_MS,
+    statement_timeout: TIMEOUT_MS,
+    // Ends a query whose connection went silent, which PostgreSQL's own timeout cannot report.
+    query_timeout: 2 * TIMEOUT_MS,
+    types: typeOverrides,
+  });
+
+  // An `error` event without a listener ends the process. The pool listens only to idle clients.
+  const logLostConnection = (error: Error) =>
+    logger.warn({ error: describeError(error) }, 'Database connection lost');
+  pool.on('error', logLostConnection);
+  pool.on('acquire', client => client.on('error', logLostConnection));
+  pool.on('release', (_error, client) => client.off('error', logLostConnection));
+  return pool;
+}
