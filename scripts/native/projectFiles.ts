@@ -1,0 +1,26 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+/** File contents, keyed by path relative to a project's directory. */
+export type ProjectFiles = Record<string, string>;
+
+/** Reads the files that Git does not ignore, which leaves out Pods and build output. */
+export function readProjectFiles(directory: string): ProjectFiles {
+  const gitArguments = ['ls-files', '--cached', '--others', '--exclude-standard', '-z'];
+  const filePaths = execFileSync('git', gitArguments, { cwd: directory, encoding: 'utf8' })
+    .split('\0')
+    .filter(filePath => filePath !== '' && existsSync(path.join(directory, filePath)));
+
+  return Object.fromEntries(
+    filePaths.map(filePath => [filePath, readFileSync(path.join(directory, filePath), 'utf8')]),
+  );
+}
+
+export function getFileContent(files: ProjectFiles, filePath: string): string {
+  const content = files[filePath];
+  if (content === undefined) {
+    throw new Error(`filePath ${filePath} does not exist`);
+  }
+  return content;
+}
