@@ -1,0 +1,101 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+
+const SLIDE_DISTANCE = 240;
+
+interface Props {
+  title: string;
+  /** For a sheet that draws its own heading. Screen readers still get the title. */
+  isTitleHidden?: boolean;
+  message?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Open for as long as it is mounted. iOS presents one modal at a time, so a flow of several steps
+ * changes the content of one sheet, and a picker is rendered inside the sheet that opens it.
+ */
+export function BottomSheet({ title, isTitleHidden = false, message, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: 240, easing: Easing.out(Easing.cubic) }));
+  }, [progress]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <Animated.View style={[styles.backdrop, backdropStyle]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          onPress={() => onClose()}
+          style={[styles.dismissArea, { minHeight: insets.top + sizes.touchTarget }]}
+        />
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
+          <View style={styles.handle} />
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            {!isTitleHidden && (
+              <View style={styles.heading}>
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+                {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+              </View>
+            )}
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  container: { flex: 1 },
+  dismissArea: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    marginVertical: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.neutral,
+  },
+  content: { gap: spacing.betweenCards, paddingHorizontal: 20 },
+  heading: { gap: spacing.xs, marginBottom: spacing.xs },
+});

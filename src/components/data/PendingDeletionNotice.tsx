@@ -1,0 +1,3 @@
+export function PendingDeletionNotice() {
+  return null;
+}

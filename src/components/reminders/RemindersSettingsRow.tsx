@@ -1,0 +1,3 @@
+export function RemindersSettingsRow() {
+  return null;
+}

@@ -1,0 +1,7 @@
+interface Props {
+  onClose: () => void;
+}
+
+export function LogWeightSheet(_props: Props) {
+  return null;
+}

@@ -1,0 +1,25 @@
+export const dates = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  range: '{{start}} – {{end}}',
+  rangeWithYear: '{{range}}, {{year}}',
+  dateAndTime: '{{date}}, {{time}}',
+  // The remaining values are date-fns format patterns.
+  time12Hour: 'h:mm a',
+  time24Hour: 'HH:mm',
+  patterns: {
+    day: 'd',
+    year: 'yyyy',
+    month: 'MMM',
+    monthDay: 'MMM d',
+    monthDayYear: 'MMM d, yyyy',
+    monthYear: 'MMMM yyyy',
+    shortMonthYear: 'MMM yyyy',
+    weekday: 'EEEE',
+    shortWeekday: 'EEE',
+    weekdayInitial: 'EEEEE',
+    weekdayMonthDay: 'EEEE, MMMM d',
+    shortWeekdayMonthDay: 'EEE, MMM d',
+  },
+} as const;

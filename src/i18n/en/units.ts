@@ -1,0 +1,18 @@
+export const units = {
+  kg: 'kg',
+  lb: 'lb',
+  km: 'km',
+  mi: 'mi',
+  cm: 'cm',
+  ft: 'ft',
+  in: 'in',
+  g: 'g',
+  kcal: 'kcal',
+  min: 'min',
+  steps: 'steps',
+  percent: '%',
+  quantity: '{{value}} {{unit}}',
+  range: '{{min}} to {{max}}',
+  feetAndInches: '{{feet}} ft {{inches}} in',
+  outOf: '/\u00a0{{total}}',
+} as const;

@@ -1,0 +1,1 @@
+export type ReviewMealParams = { mealId: string };

@@ -1,0 +1,6 @@
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+export function CreateChallengeScreen() {
+  return <Screen header={<ScreenHeader title="CreateChallenge" />}>{null}</Screen>;
+}

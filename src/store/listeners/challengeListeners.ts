@@ -1,0 +1,3 @@
+import type { StartListening } from '../rootReducer';
+
+export function addChallengeListeners(_startListening: StartListening): void {}
