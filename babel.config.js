@@ -6,4 +6,8 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest runs CommonJS modules, which have no `import()`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };
