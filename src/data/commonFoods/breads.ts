@@ -2,7 +2,12 @@ import type { CommonFoodRow } from './commonFoodRow';
 
 export const BREADS: CommonFoodRow[] = [
   ['18069', 'White bread', { slice: 29 }, ['bread']],
-  ['18075', 'Whole wheat bread', { slice: 32 }, ['wholemeal bread', 'brown bread', 'wheat bread']],
+  [
+    '18075',
+    'Whole wheat bread',
+    { slice: 32 },
+    ['wholewheat bread', 'wholemeal bread', 'brown bread', 'wheat bread'],
+  ],
   ['18070', 'Toast', { slice: 26 }, ['white toast']],
   ['18076', 'Whole wheat toast', { slice: 28 }, ['wholemeal toast', 'brown toast']],
   ['28397', 'Multigrain bread', { slice: 26 }, ['whole grain bread', 'granary bread']],

@@ -24,6 +24,7 @@ export const DISHES: CommonFoodRow[] = [
   ['21064', 'Beef and bean burrito', { burrito: 241 }, ['burrito', 'beef burrito']],
   ['21061', 'Bean and cheese burrito', { burrito: 185 }, ['bean burrito']],
   ['36052', 'Cheese quesadilla', { quesadilla: 194 }, ['quesadilla']],
+  ['36050', 'Cheese enchilada', { enchilada: 137 }, ['enchilada']],
   ['21078', 'Nachos with cheese', { serving: 80 }, ['nachos']],
   [
     '36040',

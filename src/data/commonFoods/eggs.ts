@@ -2,7 +2,7 @@ import type { CommonFoodRow } from './commonFoodRow';
 
 export const EGGS: CommonFoodRow[] = [
   ['01123', 'Egg', { large: 50, medium: 44, small: 38 }, ['whole egg']],
-  ['01129', 'Boiled egg', { large: 50 }, ['hard boiled egg', 'soft boiled egg']],
+  ['01129', 'Boiled egg', { large: 50 }, ['hard boiled egg', 'hardboiled egg', 'soft boiled egg']],
   ['01128', 'Fried egg', { large: 46 }],
   ['01132', 'Scrambled egg', { large: 61 }],
   ['01131', 'Poached egg', { large: 50 }],

@@ -29,6 +29,7 @@ export const FRUITS: CommonFoodRow[] = [
   ['09148', 'Kiwi', { medium: 69 }, ['kiwifruit', 'kiwi fruit']],
   ['09226', 'Papaya', { cup: 145 }],
   ['09286', 'Pomegranate', { medium: 282 }],
+  ['09164', 'Lychee', { piece: 9.6 }],
   ['09089', 'Fig', { medium: 50 }],
   ['09421', 'Dates', { date: 24 }, ['medjool dates']],
   ['09298', 'Raisins', { handful: 40 }, ['sultanas']],

@@ -26,6 +26,8 @@ export const MEATS: CommonFoodRow[] = [
   ],
   ['13930', 'Sirloin steak', { steak: 170 }, ['steak', 'beef steak', 'sirloin']],
   ['23227', 'Ribeye steak', { steak: 225 }, ['ribeye', 'rib eye']],
+  ['13918', 'Tenderloin steak', { steak: 140 }, ['filet mignon', 'fillet steak']],
+  ['13327', 'Beef liver', { slice: 81 }, ['liver']],
   ['07043', 'Roast beef', { slice: 14 }],
   ['10862', 'Bacon', { slice: 12, strip: 12, rasher: 12 }, ['streaky bacon']],
   ['07029', 'Ham', { slice: 28 }, ['gammon']],

@@ -11,6 +11,7 @@ export const NUTS: CommonFoodRow[] = [
   ['12142', 'Pecans', { handful: 28 }],
   ['12120', 'Hazelnuts', { handful: 28, piece: 1.4 }],
   ['12635', 'Mixed nuts', { handful: 28 }, ['nuts']],
+  ['12104', 'Coconut', { piece: 45, cup: 80 }],
   ['12006', 'Chia seeds', { tbsp: 12 }, ['chia']],
   ['12220', 'Flaxseed', { tbsp: 10 }, ['flax seeds', 'linseed']],
   ['12036', 'Sunflower seeds', { handful: 28 }],

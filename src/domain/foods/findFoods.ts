@@ -1,6 +1,7 @@
 import type { Food } from './food';
 import { hasPreparationWord, identifyFood } from './identifyFood';
 import { type FoodIndex, loadFoodIndex } from './loadFoodIndex';
+import { isExactMatch } from './matchName';
 import type { WordMatches } from './Vocabulary';
 
 const MAX_RESULT_COUNT = 25;
@@ -29,10 +30,11 @@ function listClosestFoods(index: FoodIndex, query: WordMatches[]): Food[] {
     : foods;
 }
 
+/** Exact names come first, so that "cranberries" ranks the fruit above the common juice. */
 function listMatchingFoods(index: FoodIndex, query: WordMatches[]): Food[] {
-  const foods = new Set(index.commonNames.findMatches(query).map(match => match.name.food));
-  if (foods.size < MAX_RESULT_COUNT) {
-    index.usdaDescriptions.findMatches(query).forEach(match => foods.add(match.name.food));
-  }
-  return [...foods];
+  const commonMatches = index.commonNames.findMatches(query);
+  const usdaMatches =
+    commonMatches.length < MAX_RESULT_COUNT ? index.usdaDescriptions.findMatches(query) : [];
+  const matches = [...commonMatches, ...usdaMatches];
+  return [...new Set([...matches.filter(isExactMatch), ...matches].map(match => match.name.food))];
 }

@@ -1,17 +1,11 @@
 import type { Food } from './food';
 import type { FoodIndex } from './loadFoodIndex';
-import type { NameMatch } from './NameIndex';
-import { COST_PER_EDIT, EXACT_COST } from './Vocabulary';
+import { isExactMatch } from './matchName';
+import { COST_PER_EDIT } from './Vocabulary';
 
 /** Ways of cooking that add no fat. Grilled cheese is a sandwich. */
 const PREPARATION_WORD =
   /\b(baked|boiled|cooked|grilled(?! cheese)|plain|poached|roast(ed)?|steamed)\b/i;
-
-/** Words that USDA adds without meaning another food: "Cheese, gouda", "Okra, raw". */
-const NEUTRAL_WORDS = new Set(
-  `raw cooked boiled drained without salt dry moist heat mixed species
-  beverages cheese crustaceans fish mollusks nuts snacks spices`.split(/\s+/),
-);
 
 /**
  * Returns the food that `text` names. It is stricter than `findFoods`, because a food in a typed
@@ -28,7 +22,7 @@ export function identifyFood(index: FoodIndex, text: string): Food | undefined {
 /** Returns the common food whose whole name or synonym is `text`, with one typo at most. */
 export function identifyCommonFood(index: FoodIndex, text: string): Food | undefined {
   const matches = index.commonNames.findMatches(index.vocabulary.buildQuery(text));
-  return matches.find(match => match.extraWordCount === 0 && match.cost <= COST_PER_EDIT)?.name
+  return matches.find(match => match.unmatchedWordCount === 0 && match.cost <= COST_PER_EDIT)?.name
     .food;
 }
 
@@ -38,9 +32,5 @@ export function hasPreparationWord(text: string): boolean {
 
 function identifyUsdaFood(index: FoodIndex, text: string): Food | undefined {
   const matches = index.usdaDescriptions.findMatches(index.vocabulary.buildQuery(text));
-  return matches.find(match => match.cost === EXACT_COST && coversDescription(match))?.name.food;
-}
-
-function coversDescription({ name, positions }: NameMatch): boolean {
-  return name.words.every((word, index) => positions.includes(index) || NEUTRAL_WORDS.has(word));
+  return matches.find(isExactMatch)?.name.food;
 }

@@ -5,7 +5,7 @@ import { NameIndex } from './NameIndex';
 import { Vocabulary } from './Vocabulary';
 
 /** Small enough for one chunk to take less than a frame without a JIT compiler. */
-const ROWS_PER_CHUNK = 400;
+const ROWS_PER_CHUNK = 250;
 
 export interface FoodIndex {
   vocabulary: Vocabulary;

@@ -1,0 +1,49 @@
+import { createFoodItem } from '../createFoodItem';
+import { findFoods } from '../findFoods';
+
+it('uses the natural portion by default', async () => {
+  const [banana] = await findFoods('banana');
+
+  expect(createFoodItem(banana)).toEqual({
+    name: 'Banana',
+    portionLabel: '1 medium',
+    grams: 118,
+    kcal: 105,
+    proteinG: 1.3,
+    carbsG: 27,
+    fatG: 0.4,
+  });
+});
+
+it('uses 100 g for a food without a household portion', async () => {
+  const [gouda] = await findFoods('gouda');
+
+  expect(createFoodItem(gouda)).toMatchObject({ portionLabel: null, grams: 100, kcal: 356 });
+});
+
+it.each([
+  [150, 'g', 'chicken', 150, null],
+  [8, 'oz', 'steak', 226.8, '8 oz'],
+  [250, 'ml', 'milk', 257.8, '250 ml'],
+  [1, 'tsp', 'honey', 7, '1 tsp'],
+  [2, 'slice', 'bread', 58, '2 slices'],
+  [2, 'piece', 'toast', 52, '2 slices'],
+  [0.5, null, 'avocado', 75, '0.5 medium'],
+  [10, null, 'almonds', 12, '10 pieces'],
+  [2, null, 'wine', 294, '2 glasses'],
+])('converts %s %s of %s', async (quantity, unit, query, grams, portionLabel) => {
+  const [food] = await findFoods(query);
+
+  expect(createFoodItem(food, { quantity, unit })).toMatchObject({ grams, portionLabel });
+});
+
+it.each([
+  [1, 'slice', 'rice'],
+  [1, 'cup', 'bagel'],
+  [0.5, null, 'pizza'],
+  [150, null, 'chicken'],
+])('leaves %s %s of %s to complete', async (quantity, unit, query) => {
+  const [food] = await findFoods(query);
+
+  expect(createFoodItem(food, { quantity, unit })).toMatchObject({ grams: null, kcal: null });
+});

@@ -1,0 +1,73 @@
+import { findFoods } from '../findFoods';
+import { loadFoodTable } from '../loadFoodIndex';
+import descriptionCases from './fixtures/modelLabelledDescriptions.json';
+import ndbNumberCases from './fixtures/modelLabelledQueries.json';
+
+async function measureAccuracy(cases, isAccepted) {
+  const results = await Promise.all(cases.map(({ query }) => findFoods(query)));
+  return (
+    results.filter(([food], index) => isAccepted(cases[index], food?.id)).length / cases.length
+  );
+}
+
+it('returns a food with its USDA nutrients and its portions', async () => {
+  const [food] = await findFoods('banana');
+
+  expect(food).toMatchObject({
+    id: '09040',
+    name: 'Banana',
+    per100g: { kcal: 89, proteinG: 1.09, carbsG: 22.84, fatG: 0.33 },
+    gramsByUnit: { medium: 118 },
+  });
+});
+
+it('ranks an accepted NDB number first for at least 90% of the labelled queries', async () => {
+  const accuracy = await measureAccuracy(ndbNumberCases, ({ acceptedNdbNumbers }, id) =>
+    acceptedNdbNumbers.includes(id),
+  );
+
+  expect(accuracy).toBeGreaterThanOrEqual(0.9);
+});
+
+it('ranks an accepted description first for at least 90% of the labelled queries', async () => {
+  const descriptions = new Map(
+    (await loadFoodTable()).map(([id, description]) => [id, description]),
+  );
+
+  const accuracy = await measureAccuracy(descriptionCases, ({ descriptionPattern }, id) =>
+    new RegExp(descriptionPattern, 'i').test(descriptions.get(id) ?? ''),
+  );
+
+  expect(accuracy).toBeGreaterThanOrEqual(0.9);
+});
+
+it.each([
+  ['a prefix', 'avoc', 'Avocado'],
+  ['a plural', 'tomatoes', 'Tomato'],
+  ['a singular', 'cherry', 'Cherries'],
+  ['a missing letter', 'chiken', 'Chicken breast'],
+  ['swapped letters', 'braed', 'White bread'],
+  ['a missing accent', 'JALAPENO', 'Jalapeño'],
+  ['a British name', 'courgette', 'Zucchini'],
+  ['words in any order', 'rice brown', 'Brown rice, cooked'],
+  ['a cooking method', 'cooked chicken', 'Chicken breast'],
+  ['an unknown brand', 'waitrose hummus', 'Hummus'],
+  ['a food outside the common list', 'gouda', 'Cheese, gouda'],
+  ['an exact name that starts a common one', 'cranberries', 'Cranberries, raw'],
+])('matches %s: "%s"', async (_, query, expectedName) => {
+  const [food] = await findFoods(query);
+
+  expect(food.name).toBe(expectedName);
+});
+
+it.each(['', '  ', '?!', 'zzzzqq'])('finds nothing for "%s"', async query => {
+  expect(await findFoods(query)).toEqual([]);
+});
+
+it('returns 25 foods at most', async () => {
+  expect(await findFoods('beef')).toHaveLength(25);
+});
+
+it('ignores text past the query length limit', async () => {
+  expect(await findFoods(`${' '.repeat(140)}banana`)).toEqual([]);
+});

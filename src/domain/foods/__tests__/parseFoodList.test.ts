@@ -1,0 +1,62 @@
+import { parseFoodList } from '../parseFoodList';
+
+it.each([
+  ['2 eggs', 'eggs', 2, null],
+  ['2x eggs', 'eggs', 2, null],
+  ['eggs x2', 'eggs', 2, null],
+  ['150g chicken', 'chicken', 150, 'g'],
+  ['150 Grams of rice', 'rice', 150, 'g'],
+  ['1,250 g potatoes', 'potatoes', 1250, 'g'],
+  ['rice 150g', 'rice', 150, 'g'],
+  ['rice (150 g)', 'rice', 150, 'g'],
+  ['rice, 150 g', 'rice', 150, 'g'],
+  ['2 x 150 g salmon', 'salmon', 300, 'g'],
+  ['1,5 cups milk', 'milk', 1.5, 'cup'],
+  ['1½ cups milk', 'milk', 1.5, 'cup'],
+  ['one and a half cups of milk', 'milk', 1.5, 'cup'],
+  ['1/2 avocado', 'avocado', 0.5, null],
+  ['½ avocado', 'avocado', 0.5, null],
+  ['half a banana', 'banana', 0.5, null],
+  ['half a cup of rice', 'rice', 0.5, 'cup'],
+  ['two slices of bread', 'bread', 2, 'slice'],
+  ['8 oz steak', 'steak', 8, 'oz'],
+  ['12 fl. oz cola', 'cola', 12, 'fl oz'],
+  ['1 tbsp. olive oil', 'olive oil', 1, 'tbsp'],
+  ['1 cup 2% milk', '2% milk', 1, 'cup'],
+  ['glass of wine', 'wine', 1, 'glass'],
+  ['large banana', 'banana', 1, 'large'],
+])('reads the amount in "%s"', (text, name, quantity, unit) => {
+  expect(parseFoodList(text)).toEqual([{ name, amount: { quantity, unit }, kcal: null }]);
+});
+
+it.each([
+  'mac and cheese',
+  'Mac & cheese',
+  'half and half',
+  '2% milk',
+  '7up',
+  'cream of wheat',
+  '1/0 avocado',
+  '0 eggs',
+])('keeps "%s" as one name', text => {
+  expect(parseFoodList(text)).toEqual([{ name: text, amount: null, kcal: null }]);
+});
+
+it.each([
+  'eggs, toast',
+  'eggs and toast',
+  'eggs, and toast,',
+  'eggs + toast',
+  'eggs; toast',
+  'eggs\ntoast',
+  '2 eggs,3 toast',
+])('splits %j into two foods', text => {
+  expect(parseFoodList(text).map(part => part.name)).toEqual(['eggs', 'toast']);
+});
+
+it.each(['pizza 600 kcal', '600 calories of pizza', 'pizza (600cal)', 'pizza, 600 kcal'])(
+  'reads the stated energy in "%s"',
+  text => {
+    expect(parseFoodList(text)).toEqual([{ name: 'pizza', amount: null, kcal: 600 }]);
+  },
+);
