@@ -1,0 +1,69 @@
+import { HEADER_NAMES } from './csvFormats';
+import { type CsvUnit, parseCsvUnit } from './parseCsvWeight';
+
+/** Header words that describe the format of a column: "Weight in kg", "Date (dd/mm/yyyy)". */
+const FORMAT_WORD = /^(in|utc|local|d+|m+|y+|h+|s+)$/;
+
+interface Column {
+  index: number;
+  name: string;
+  unit: CsvUnit | undefined;
+}
+
+export interface Columns {
+  count: number;
+  date: Column;
+  weight: Column;
+  /** A column of pounds that follows a `weight` in stones. */
+  pounds: Column | undefined;
+  time: Column | undefined;
+  unit: Column | undefined;
+  person: Column | undefined;
+}
+
+export type HeaderError = 'noDateColumn' | 'noWeightColumn' | 'severalPeople' | 'workoutLog';
+
+/** Reads `cells` as a header. Names must match whole, so "Goal weight" is not the weight. */
+export function findColumns(cells: string[]): Columns | { error: HeaderError } {
+  const columns = cells.map(parseColumn);
+  const filterByName = (names: string[]) =>
+    names.flatMap(name => columns.filter(column => column.name === name));
+
+  const [date] = filterByName(HEADER_NAMES.date);
+  const weights = filterByName(HEADER_NAMES.weight).filter(column => column.name || column.unit);
+  const [firstWeight] = weights;
+  if (!date || !firstWeight) {
+    return { error: date ? 'noWeightColumn' : 'noDateColumn' };
+  }
+  if (filterByName(HEADER_NAMES.repetitions).length > 0 && !firstWeight.name.startsWith('body')) {
+    return { error: 'workoutLog' };
+  }
+
+  const sameNameColumns = weights.filter(column => column.name === firstWeight.name);
+  const weight = sameNameColumns.find(column => column.unit === 'kg') ?? firstWeight;
+  if (sameNameColumns.some(column => column !== weight && column.unit === weight.unit)) {
+    return { error: 'severalPeople' };
+  }
+  return {
+    count: cells.length,
+    date,
+    weight,
+    pounds: weights.find(column => weight.unit === 'st' && column.unit === 'lb'),
+    time: filterByName(HEADER_NAMES.time).find(column => column !== date),
+    unit: filterByName(HEADER_NAMES.unit)[0],
+    person: filterByName(HEADER_NAMES.person)[0],
+  };
+}
+
+function parseColumn(cell: string, index: number): Column {
+  const words =
+    cell
+      .replace(/([a-z])([A-Z])/g, '$1 $2')
+      .toLowerCase()
+      .match(/[a-z0-9%\u00c0-\uffff]+/g) ?? [];
+  return {
+    index,
+    name: words.filter(word => !parseCsvUnit(word) && !FORMAT_WORD.test(word)).join(' '),
+    unit: words.map(parseCsvUnit).find(unit => unit !== undefined),
+  };
+}

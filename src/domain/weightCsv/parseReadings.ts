@@ -1,0 +1,80 @@
+import { parseDecimal } from '../numbers';
+import { type DateCandidate, isTimeOnly, parseCsvDate } from './parseCsvDate';
+import { type ParsedWeight, parseCsvWeight, POUNDS_PER_STONE } from './parseCsvWeight';
+import type { TableRow } from './readWeightTable';
+
+/** No date, weight or name is longer, and the limit bounds the work of the patterns. */
+const MAX_CELL_LENGTH = 80;
+
+/** A row's values, before the file's date order and unit are known. */
+export interface Reading {
+  lineNumber: number;
+  rowText: string;
+  hasExtraColumns: boolean;
+  dateText: string;
+  dateCandidates: DateCandidate[];
+  weightText: string;
+  weight: ParsedWeight;
+  person: string;
+}
+
+export function parseReadings(rows: TableRow[]): Reading[] {
+  const readings: Reading[] = [];
+  // Garmin writes each date on a row of its own, and only times on the rows below it.
+  let lastDateText = '';
+  for (const row of rows) {
+    const dateCell = getCell(row, row.columns.date);
+    const inheritsDate = isTimeOnly(dateCell);
+    if (!inheritsDate) {
+      lastDateText = dateCell;
+    }
+    const reading = parseReading(
+      row,
+      lastDateText,
+      inheritsDate ? dateCell : getCell(row, row.columns.time),
+    );
+    const isDateOnly = reading.dateCandidates.length > 0 && row.cells.join('') === dateCell;
+    if (!isDateOnly) {
+      readings.push(reading);
+    }
+  }
+  return readings;
+}
+
+function parseReading(row: TableRow, dateText: string, timeText: string): Reading {
+  const { lineNumber, cells, columns } = row;
+  const weightText = getWeightText(row);
+  return {
+    lineNumber,
+    rowText: cells.join(', ').slice(0, MAX_CELL_LENGTH),
+    hasExtraColumns: hasExtraColumns(row),
+    dateText,
+    dateCandidates: parseCsvDate(dateText, timeText),
+    weightText,
+    weight: parseCsvWeight(weightText, getCell(row, columns.unit) || (columns.weight.unit ?? '')),
+    person: getCell(row, columns.person),
+  };
+}
+
+/** Beside a column of stones, a column of pounds holds either the remainder or the whole weight. */
+function getWeightText(row: TableRow): string {
+  const weightCell = getCell(row, row.columns.weight);
+  const poundsCell = getCell(row, row.columns.pounds);
+  if (poundsCell === '') {
+    return weightCell;
+  }
+  const isWholeWeight = (parseDecimal(poundsCell) ?? 0) >= POUNDS_PER_STONE;
+  return isWholeWeight ? `${poundsCell} lb` : `${weightCell} st ${poundsCell} lb`;
+}
+
+/** Empty extra cells are harmless, unless the weight looks like "82,5" split at its comma. */
+function hasExtraColumns({ cells, columns }: TableRow): boolean {
+  const extraCells = cells.slice(columns.count);
+  const { index } = columns.weight;
+  const isWeightSplit = /^\d+,\d/.test(cells.slice(index, index + 2).join(','));
+  return extraCells.some(cell => cell !== '' || isWeightSplit);
+}
+
+function getCell({ cells }: TableRow, column: { index: number } | undefined): string {
+  return (column && cells[column.index]?.slice(0, MAX_CELL_LENGTH)) ?? '';
+}
