@@ -1,6 +1,8 @@
 import { HEADER_NAMES } from './csvFormats';
 import { type CsvUnit, parseCsvUnit } from './parseCsvWeight';
 
+/** Symbols count as words, so that "Weight +/-" and "Weight %" are other columns. */
+const HEADER_WORD = /[a-z0-9%+±\u00c0-\uffff]+/g;
 /** Header words that describe the format of a column: "Weight in kg", "Date (dd/mm/yyyy)". */
 const FORMAT_WORD = /^(in|utc|local|d+|m+|y+|h+|s+)$/;
 
@@ -23,13 +25,15 @@ export interface Columns {
 
 export type HeaderError = 'noDateColumn' | 'noWeightColumn' | 'severalPeople' | 'workoutLog';
 
+export type Header = Columns | { error: HeaderError };
+
 /** Reads `cells` as a header. Names must match whole, so "Goal weight" is not the weight. */
-export function findColumns(cells: string[]): Columns | { error: HeaderError } {
+export function findColumns(cells: string[]): Header {
   const columns = cells.map(parseColumn);
   const filterByName = (names: string[]) =>
     names.flatMap(name => columns.filter(column => column.name === name));
 
-  const [date] = filterByName(HEADER_NAMES.date);
+  const [date] = filterByName(HEADER_NAMES.date).filter(column => !column.unit);
   const weights = filterByName(HEADER_NAMES.weight).filter(column => column.name || column.unit);
   const [firstWeight] = weights;
   if (!date || !firstWeight) {
@@ -58,12 +62,15 @@ export function findColumns(cells: string[]): Columns | { error: HeaderError } {
 function parseColumn(cell: string, index: number): Column {
   const words =
     cell
+      .normalize('NFKC')
       .replace(/([a-z])([A-Z])/g, '$1 $2')
       .toLowerCase()
-      .match(/[a-z0-9%\u00c0-\uffff]+/g) ?? [];
+      .match(HEADER_WORD) ?? [];
+  const units = words.flatMap(word => parseCsvUnit(word) ?? []);
+  const allowsEitherUnit = units.includes('kg') && units.includes('lb');
   return {
     index,
     name: words.filter(word => !parseCsvUnit(word) && !FORMAT_WORD.test(word)).join(' '),
-    unit: words.map(parseCsvUnit).find(unit => unit !== undefined),
+    unit: allowsEitherUnit ? undefined : units[0],
   };
 }

@@ -76,5 +76,5 @@ function hasExtraColumns({ cells, columns }: TableRow): boolean {
 }
 
 function getCell({ cells }: TableRow, column: { index: number } | undefined): string {
-  return (column && cells[column.index]?.slice(0, MAX_CELL_LENGTH)) ?? '';
+  return (column && cells[column.index]?.slice(0, MAX_CELL_LENGTH).normalize('NFKC')) ?? '';
 }

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { type Columns, findColumns, type HeaderError } from './findColumns';
+import { type Columns, findColumns, type Header, type HeaderError } from './findColumns';
 import type { WeightCsvFailure } from './weightCsvResult';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -36,7 +36,9 @@ function readWithDelimiter(text: string, delimiter: string): Table | WeightCsvFa
   let headerError: HeaderError = 'noDateColumn';
 
   for (const record of records) {
-    const header = isDataRow(record.cells, columns) ? null : findColumns(record.cells);
+    const header: Header | null = isDataRow(record.cells, columns)
+      ? null
+      : findColumns(record.cells);
     if (header && !('error' in header)) {
       columns = header;
       hasWeightHeader = true;

@@ -13,6 +13,8 @@ it.each([
   ['a trailing delimiter', 'Date,Weight (kg)\n2024-01-05,82.5,'],
   ['other masses first', 'Goal weight (kg),Fat mass (kg),Weight (kg),Date\n75,21,82.5,2024-01-05'],
   ['a goal in brackets', 'Date,Weight (goal),Weight (kg)\n2024-01-05,75,82.5'],
+  ['a change column', 'Date,Weight +/- (kg),Weight (kg)\n2024-01-05,21,82.5'],
+  ['full-width characters', 'Date,Weight（kg）\n2024-01-05,８２．５'],
   ['a weekday column', 'Day,Date,Weight (kg)\nFriday,2024-01-05,82.5'],
   ['a column for each unit', 'Date,WeightPounds,WeightKg\n2024-01-05,181.9,82.5'],
   ['a date on a row of its own', 'Time,Weight,BMI,\n" 2024 Jan 5",\n5:07 AM,82.5 kg,25.1,'],

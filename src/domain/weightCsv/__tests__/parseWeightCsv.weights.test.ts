@@ -27,6 +27,10 @@ it('asks for the unit when the file states none', () => {
   });
 });
 
+it('asks for the unit when the header allows either', () => {
+  expect(parseWeight('Weight (kg/lb)', '150').option).toBe('unit');
+});
+
 it('applies the given unit', () => {
   expect(parseWeight('Weight', '172', { unit: 'lb' }).entries[0].kg).toBeCloseTo(78.02);
 });
