@@ -33,7 +33,7 @@ export function parseReadings(rows: TableRow[]): Reading[] {
       lastDateText,
       inheritsDate ? dateCell : getCell(row, row.columns.time),
     );
-    const isDateOnly = reading.dateCandidates.length > 0 && row.cells.join('') === dateCell;
+    const isDateOnly = reading.dateCandidates.length > 0 && row.cells.filter(Boolean).length === 1;
     if (!isDateOnly) {
       readings.push(reading);
     }
