@@ -15,7 +15,7 @@ export const ERROR_STATUSES = {
   rate_limited: 429,
   internal_error: 500,
   model_failed: 502,
-  /** The database, the mail server or the app store did not answer. */
+  /** The mail server or the app store did not answer. From /health, the database did not. */
   service_unavailable: 503,
 } as const;
 

@@ -1,17 +1,12 @@
 import express from 'express';
 import pino from 'pino';
-import { createApp } from '../server/src/createApp';
-import { createPool } from '../server/src/db/createPool';
 import { migrateDatabase } from '../server/src/db/migrateDatabase';
 import { startServer } from '../server/src/http/startServer';
-import { systemClock } from '../server/src/utils/clock';
 import { allowLoopbackOrigins } from './server/allowLoopbackOrigins';
+import { createDevelopmentApp } from './server/createDevelopmentApp';
 import { createDatabaseIfMissing } from './server/databases';
 import { getDatabaseUrl } from './server/databaseUrl';
-import { DEVELOPMENT_CONFIG } from './server/developmentConfig';
 import { FakeMailer } from './server/FakeMailer';
-import { fakeModelClient } from './server/fakeModelClient';
-import { testReceiptVerifier } from './server/testReceiptVerifier';
 
 async function runDevelopmentServer(): Promise<void> {
   const databaseUrl = getDatabaseUrl();
@@ -32,17 +27,7 @@ async function runDevelopmentServer(): Promise<void> {
   const app = express()
     .use(allowLoopbackOrigins)
     .get('/dev/mail', (_request, response) => response.json(mailer.sentMails))
-    .use(
-      createApp({
-        pool: createPool(databaseUrl, logger),
-        mailer,
-        modelClient: fakeModelClient,
-        receiptVerifier: testReceiptVerifier,
-        clock: systemClock,
-        logger,
-        config: DEVELOPMENT_CONFIG,
-      }),
-    );
+    .use(createDevelopmentApp(databaseUrl, logger, mailer));
 
   const port = Number(process.env.PORT || 3000);
   const { url } = await startServer(app, { host: '127.0.0.1', port });

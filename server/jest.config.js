@@ -17,5 +17,5 @@ module.exports = {
     ],
   },
   // These packages publish only ES modules.
-  transformIgnorePatterns: ['node_modules/(?!jose|@peculiar)'],
+  transformIgnorePatterns: ['node_modules/(?!jose|@peculiar|asn1js)'],
 };

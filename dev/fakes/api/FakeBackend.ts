@@ -3,6 +3,7 @@ import type { ChallengeDraft, DailySteps } from '../../../contract/challenges';
 import { generateInviteCode } from '../../../contract/inviteCodes';
 import { ApiError } from '../../../src/api/apiError';
 import type { Unsubscribe } from '../../../src/platform/subscription';
+import { Emitter } from '../Emitter';
 
 interface StoredParticipant {
   userId: string;
@@ -43,7 +44,7 @@ export class FakeBackend {
     sentCodes: [],
   };
 
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new Emitter();
 
   addUser({ email, displayName = null }: Partial<Omit<Account, 'id'>>): Account {
     const id = this.generateId('user');
@@ -98,12 +99,11 @@ export class FakeBackend {
 
   /** Calls `listener` after each request that a fake client completes. */
   subscribeToChanges(listener: () => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.changes.subscribe(listener);
   }
 
   notifyListeners(): void {
-    this.listeners.forEach(listener => listener());
+    this.changes.emit();
   }
 
   private generateId(prefix: string): string {

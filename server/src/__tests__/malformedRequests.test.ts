@@ -90,12 +90,12 @@ it('gives no 5xx for malformed deletion forms', () => {
   );
 });
 
-it.each([
-  ['/v1/account', 204],
-  ['/v1/sessions/current', 204],
-])('ignores a malformed body in DELETE %s', async (path, expectedStatus) => {
-  expect((await maya.api.delete(path).type('json').send('{')).status).toBe(expectedStatus);
-});
+it.each(['/v1/account', '/v1/sessions/current'])(
+  'ignores a malformed body in DELETE %s',
+  async path => {
+    expect((await maya.api.delete(path).type('json').send('{')).status).toBe(204);
+  },
+);
 
 it('answers an oversized body in the one error format', async () => {
   const response = await maya.api.patch('/v1/account').send({ displayName: 'a'.repeat(70_000) });
