@@ -109,13 +109,15 @@ export class FakeChallengesClient extends FakeClient implements ChallengesClient
       const latestDate = getLatestCurrentDate(nowMs);
       for (const challenge of Object.values(this.backend.state.challengesById)) {
         const participant = findParticipant(challenge, user);
-        if (!participant || isResultFinal(challenge.endDate, nowMs)) {
+        const isOpen =
+          challenge.startDate <= latestDate && !isResultFinal(challenge.endDate, nowMs);
+        if (!participant || !isOpen) {
           continue;
         }
+        participant.updatedAtMs = nowMs;
         for (const [date, stepCount] of Object.entries(dailySteps)) {
           if (date >= challenge.startDate && date <= challenge.endDate && date <= latestDate) {
             participant.dailySteps[date] = Math.max(participant.dailySteps[date] ?? 0, stepCount);
-            participant.updatedAtMs = nowMs;
           }
         }
       }
