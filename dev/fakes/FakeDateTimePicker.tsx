@@ -1,16 +1,30 @@
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { BottomSheet } from '../../src/components/BottomSheet';
 import { Button } from '../../src/components/Button';
 import { TextField } from '../../src/components/TextField';
 import type { DateTimePickerProps } from '../../src/platform/device';
 
-const FIELDS = {
-  date: { label: 'Date (YYYY-MM-DD)', pattern: 'yyyy-MM-dd' },
-  time: { label: 'Time (HH:MM)', pattern: 'HH:mm' },
+export const PICKER_FIELDS = {
+  date: { label: 'Picked date', pattern: 'yyyy-MM-dd' },
+  time: { label: 'Picked time', pattern: 'HH:mm' },
 };
+
+interface FieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+interface Props extends DateTimePickerProps {
+  renderField?: (fieldProps: FieldProps) => ReactNode;
+}
+
+function renderTextField(fieldProps: FieldProps) {
+  return <TextField {...fieldProps} />;
+}
 
 /** Takes the value as text. It ignores the date limits, so that tests reach the app's own checks. */
 export function FakeDateTimePicker({
@@ -19,14 +33,15 @@ export function FakeDateTimePicker({
   value,
   onConfirm,
   onCancel,
-}: DateTimePickerProps) {
-  const { label, pattern } = FIELDS[mode];
+  renderField = renderTextField,
+}: Props) {
+  const { label, pattern } = PICKER_FIELDS[mode];
   const [text, setText] = useState(format(value, pattern));
   const parsedValue = parse(text, pattern, value);
 
   return (
     <BottomSheet title={title} onClose={onCancel}>
-      <TextField label={label} value={text} onChangeText={setText} />
+      {renderField({ label, value: text, onChangeText: setText })}
       <Button
         label="Done"
         isDisabled={!isValid(parsedValue)}

@@ -1,6 +1,9 @@
 import { sumBy } from '../utils/math';
 import type { LocalDate } from './dates';
 
+/** Holds one file for each photo meal, named `<meal id>.jpg`. */
+export const PHOTO_DIRECTORY = 'photos';
+
 export interface MealItem {
   name: string;
   grams: number | null;

@@ -28,7 +28,7 @@ export const UNIT_SYSTEMS = {
 } as const;
 
 export const HEIGHT_LIMITS = {
-  cm: { min: 90, max: 245, decimalCount: 1 },
+  cm: { min: 91, max: 244, decimalCount: 1 },
   feet: { min: 3, max: 7, decimalCount: 0 },
   inches: { min: 0, max: 11.9, decimalCount: 1 },
 } satisfies Record<string, NumberLimits>;

@@ -1,0 +1,3 @@
+import type { FakeDependencies } from '../fakes/createFakeDependencies';
+
+export async function seedChallenges(_dependencies: FakeDependencies): Promise<void> {}
