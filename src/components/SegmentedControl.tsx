@@ -65,11 +65,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
   },
   label: { fontSize: 14 },

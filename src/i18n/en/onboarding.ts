@@ -18,7 +18,7 @@ export const onboarding = {
     title: 'Let your phone\ndo the counting',
     subtitle: 'You can change either of these later.',
     motionTitle: 'Motion',
-    motionMessage: 'Counts your steps, even while Stepmint is closed.',
+    motionMessage: 'Counts steps, even with the app closed.',
     notificationsTitle: 'Notifications',
     notificationsMessage: 'A gentle nudge to move. Never at night.',
     allow: 'Allow and continue',
@@ -27,7 +27,7 @@ export const onboarding = {
   },
   aboutYou: {
     title: 'A little about you',
-    subtitle: 'It makes distance and calories more accurate. Every field is optional.',
+    subtitle: 'It makes distance and calories more accurate.\nEvery field is optional.',
     units: 'Units',
     metric: 'kg, cm',
     imperial: 'lb, ft',

@@ -10,7 +10,7 @@ export const today = {
   ofGoal: 'of {{stepGoal}}',
   ringLabel: '{{stepCount}} of {{stepGoal}} steps',
   noSteps: 'Take your phone for a walk to fill the ring',
-  remaining: '{{stepCount}} to go · about a {{minuteCount}} min walk',
+  remaining: '{{stepCount}} to go · about {{minuteCount}} min of walking',
   beyondGoal: '{{stepCount}} past your goal. Nicely done.',
   exactGoal: 'Right on your goal. Nicely done.',
   distance: 'Distance',
