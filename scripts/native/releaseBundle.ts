@@ -14,7 +14,7 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 interface ReleaseBundle {
   bundlePath: string;
   bytecodePath: string;
-  /** The modules in the bundle, relative to the project root. */
+  /** The absolute path of each module in the bundle. */
   sourcePaths: string[];
 }
 
@@ -42,7 +42,7 @@ export function buildReleaseBundle(platform: (typeof PHONE_PLATFORMS)[number]): 
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${PROJECT_ROOT}`,
+    `--assets-dest=${outputDirectory}`,
   ]);
 
   const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
@@ -55,6 +55,7 @@ export function buildReleaseBundle(platform: (typeof PHONE_PLATFORMS)[number]): 
 
 export function checkBundleSources(sourcePaths: string[]): string[] {
   return sourcePaths
-    .filter(sourcePath => path.normalize(sourcePath).startsWith(`dev${path.sep}`))
+    .map(sourcePath => path.relative(PROJECT_ROOT, sourcePath))
+    .filter(sourcePath => sourcePath.startsWith(`dev${path.sep}`))
     .map(sourcePath => `${sourcePath} must not be in a release bundle`);
 }

@@ -1,1 +1,3 @@
-export const system = {} as const;
+export const system = {
+  reminderChannel: 'Reminders',
+} as const;
