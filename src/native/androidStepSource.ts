@@ -46,15 +46,17 @@ export function createAndroidStepSource({
 
   function subscribeToLiveCount(startMs: number, listener: (stepCount: number) => void) {
     let unreportedSteps: SensorEventTime[] = [];
-    let lastStepCount = -1;
+    let maxStepCount = 0;
     let isSubscribed = true;
 
     function reportCount(): void {
       const liveCount = computeLiveStepCount(samples, unreportedSteps, startMs);
       unreportedSteps = liveCount.unreportedSteps;
-      if (isSubscribed && liveCount.stepCount > lastStepCount) {
-        lastStepCount = liveCount.stepCount;
-        listener(lastStepCount);
+      maxStepCount = Math.max(maxStepCount, liveCount.stepCount);
+      // An unchanged count is reported too: the app syncs on a report, and detected steps can be
+      // stored only after the counter has logged them.
+      if (isSubscribed) {
+        listener(maxStepCount);
       }
     }
 

@@ -95,8 +95,9 @@ describe('live count', () => {
 
   beforeEach(async () => {
     liveCounts = [];
-    unsubscribe = stepSource.subscribeToLiveCount(TODAY.startMs, count => liveCounts.push(count));
     await logSample('2027-01-08T09:00:00', 1000);
+    unsubscribe = stepSource.subscribeToLiveCount(TODAY.startMs, count => liveCounts.push(count));
+    await new Promise(setImmediate);
     stepCounter.detectStep(createEventTime('2027-01-08T09:00:01'));
     stepCounter.detectStep(createEventTime('2027-01-08T09:00:02'));
   });
@@ -108,7 +109,7 @@ describe('live count', () => {
   it('does not add detected steps again when the counter reports them', async () => {
     await logSample('2027-01-08T09:00:02', 1002);
 
-    expect(liveCounts).toEqual([0, 1, 2]);
+    expect(liveCounts).toEqual([0, 1, 2, 2]);
   });
 
   it('keeps the detected steps that are newer than the counter', async () => {
@@ -120,7 +121,7 @@ describe('live count', () => {
   it('does not decrease when the counter rejects a detected step', async () => {
     await logSample('2027-01-08T09:00:02', 1001);
 
-    expect(liveCounts).toEqual([0, 1, 2]);
+    expect(liveCounts).toEqual([0, 1, 2, 2]);
   });
 
   it('turns live updates off after the last subscriber leaves', () => {
