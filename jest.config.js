@@ -27,5 +27,6 @@ module.exports = {
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
     },
+    '<rootDir>/server/jest.config.js',
   ],
 };

@@ -43,6 +43,7 @@ export function createFakeDependencies({
     billing: new FakeBilling(clock),
     clock,
     database,
+    deletionTokenStorage: new FakeTokenStorage(),
     documentPicker: new FakeDocumentPicker(files),
     files,
     haptics: new FakeHaptics(),

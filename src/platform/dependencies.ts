@@ -30,6 +30,8 @@ export interface Dependencies {
   billing: Billing;
   clock: Clock;
   database: Database;
+  /** Holds the token of an account whose deletion has not reached the server yet. */
+  deletionTokenStorage: TokenStorage;
   documentPicker: DocumentPicker;
   files: FileStorage;
   haptics: Haptics;

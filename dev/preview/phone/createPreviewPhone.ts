@@ -47,6 +47,7 @@ export async function createPreviewPhone(options: PreviewOptions): Promise<Previ
     preview,
     backend: fakes.api.backend.state,
     billing: fakes.billing.state,
+    deletionTokenStorage: fakes.deletionTokenStorage.state,
     locale: fakes.locale.state,
     networkStatus: fakes.networkStatus.state,
     notifier: fakes.notifier.state,
