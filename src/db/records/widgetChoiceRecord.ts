@@ -1,0 +1,4 @@
+import type { WidgetChoice } from '../../domain/widgetSnapshot';
+import { defineRecord } from './defineRecord';
+
+export const widgetChoiceRecord = defineRecord<WidgetChoice>('widgetChoice', 'steps');
