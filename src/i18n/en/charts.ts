@@ -1,1 +1,7 @@
-export const charts = {} as const;
+export const charts = {
+  thousands: '{{value}}k',
+  noData: 'No data',
+  nextValue: 'Next value',
+  previousValue: 'Previous value',
+  announcement: '{{title}}: {{value}}',
+} as const;
