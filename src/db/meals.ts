@@ -45,6 +45,27 @@ export async function listMeals(
   return rows.map(mapMealRow);
 }
 
+export async function findMeal(executor: SqlExecutor, mealId: string): Promise<Meal | null> {
+  const [row] = await executor.execute<MealRow>(`${SELECT_MEALS} WHERE id = ?`, [mealId]);
+  return row ? mapMealRow(row) : null;
+}
+
+/** Returns at most `mealCount` meals, newest first. */
+export async function listLatestMeals(executor: SqlExecutor, mealCount: number): Promise<Meal[]> {
+  const rows = await executor.execute<MealRow>(
+    `${SELECT_MEALS} ORDER BY date DESC, eaten_at_ms DESC LIMIT ?`,
+    [mealCount],
+  );
+  return rows.map(mapMealRow);
+}
+
+export async function findOldestPendingMealId(executor: SqlExecutor): Promise<string | null> {
+  const [row] = await executor.execute<{ id: string }>(
+    "SELECT id FROM meals WHERE status = 'pending' ORDER BY eaten_at_ms LIMIT 1",
+  );
+  return row?.id ?? null;
+}
+
 /** A date without a logged item has no row. */
 export function listDailyEatenKcal(
   executor: SqlExecutor,
@@ -76,4 +97,8 @@ export async function upsertMeals(transaction: SqlExecutor, meals: Meal[]): Prom
      FROM json_each(?) AS meal, json_each(meal.value, '$.items') AS item`,
     [mealsJson],
   );
+}
+
+export async function deleteMealRow(executor: SqlExecutor, mealId: string): Promise<void> {
+  await executor.execute('DELETE FROM meals WHERE id = ?', [mealId]);
 }

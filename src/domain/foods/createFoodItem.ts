@@ -1,20 +1,15 @@
-import type { MealItem } from '../meals';
+import { MAX_ITEM_NAME_LENGTH } from '../../../contract/analysis';
+import type { CandidateItem } from '../meals';
 import type { Food, FoodAmount } from './food';
 import { type Portion, resolveGenericPortion, resolvePortion } from './resolvePortion';
 
 const REFERENCE_GRAMS = 100;
 
-/** An item whose kcal the user must enter, because its food or its weight is unknown. */
-export type IncompleteItem = Omit<MealItem, 'kcal'> & { kcal: null };
-
 /**
- * Returns `amount` of `food`, by default its natural portion. The item is incomplete if the food
+ * Returns `amount` of `food`, by default its natural portion. The item has no kcal if the food
  * has no weight for the unit, as with "1 slice" of rice.
  */
-export function createFoodItem(
-  food: Food,
-  amount: FoodAmount | null = null,
-): MealItem | IncompleteItem {
+export function createFoodItem(food: Food, amount: FoodAmount | null = null): CandidateItem {
   const portion = resolvePortion(food, amount ?? getNaturalAmount(food));
   const item = createItemWithoutNutrients(food.name, portion);
   if (portion.grams === null) {
@@ -30,7 +25,7 @@ export function createFoodItem(
   };
 }
 
-export function createUnmatchedItem(name: string, amount: FoodAmount | null): IncompleteItem {
+export function createUnmatchedItem(name: string, amount: FoodAmount | null): CandidateItem {
   const portion = amount ? resolveGenericPortion(amount) : { grams: null, portionLabel: null };
   return createItemWithoutNutrients(name.charAt(0).toUpperCase() + name.slice(1), portion);
 }
@@ -40,12 +35,9 @@ function getNaturalAmount(food: Food): FoodAmount {
   return unit ? { quantity: 1, unit } : { quantity: REFERENCE_GRAMS, unit: 'g' };
 }
 
-function createItemWithoutNutrients(
-  name: string,
-  { grams, portionLabel }: Portion,
-): IncompleteItem {
+function createItemWithoutNutrients(name: string, { grams, portionLabel }: Portion): CandidateItem {
   return {
-    name,
+    name: name.slice(0, MAX_ITEM_NAME_LENGTH).trimEnd(),
     grams: grams === null ? null : roundToTenth(grams),
     portionLabel,
     kcal: null,

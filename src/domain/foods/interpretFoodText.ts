@@ -1,6 +1,6 @@
-import type { MealItem } from '../meals';
+import type { CandidateItem } from '../meals';
 import { parseInteger } from '../numbers';
-import { createFoodItem, createUnmatchedItem, type IncompleteItem } from './createFoodItem';
+import { createFoodItem, createUnmatchedItem } from './createFoodItem';
 import { findFoods, hasMatchingFood } from './findFoods';
 import type { Food, FoodAmount } from './food';
 import { identifyCommonFood, identifyFood } from './identifyFood';
@@ -14,7 +14,7 @@ export type FoodTextResult =
   /** "chicken" or "150g chicken". `createFoodItem(food, amount)` gives the item of a result. */
   | { kind: 'search'; query: string; amount: FoodAmount | null; foods: Food[] }
   /** "2 eggs, 150 g rice" or "pizza 600 kcal". */
-  | { kind: 'list'; items: (MealItem | IncompleteItem)[] };
+  | { kind: 'list'; items: CandidateItem[] };
 
 /** Works out what the text of the food field asks for. Empty text is a search without results. */
 export async function interpretFoodText(text: string): Promise<FoodTextResult> {
@@ -50,10 +50,7 @@ function namesSeveralFoods(index: FoodIndex, names: string[], text: string): boo
   );
 }
 
-function resolvePart(
-  index: FoodIndex,
-  { name, amount, kcal }: FoodPart,
-): MealItem | IncompleteItem {
+function resolvePart(index: FoodIndex, { name, amount, kcal }: FoodPart): CandidateItem {
   if (kcal !== null) {
     return { ...createUnmatchedItem(name, amount), kcal: Math.round(kcal) };
   }
