@@ -36,12 +36,17 @@ export function FakeDateTimePicker({
   renderField = renderTextField,
 }: Props) {
   const { label, pattern } = PICKER_FIELDS[mode];
-  const [text, setText] = useState(format(value, pattern));
+  const [typedTextByMode, setTypedTextByMode] = useState<{ date?: string; time?: string }>({});
+  const text = typedTextByMode[mode] ?? format(value, pattern);
   const parsedValue = parse(text, pattern, value);
 
   return (
     <BottomSheet title={title} onClose={onCancel}>
-      {renderField({ label, value: text, onChangeText: setText })}
+      {renderField({
+        label,
+        value: text,
+        onChangeText: nextText => setTypedTextByMode({ [mode]: nextText }),
+      })}
       <Button
         label="Done"
         isDisabled={!isValid(parsedValue)}

@@ -14,6 +14,8 @@ interface Options {
 export interface NumberFieldState {
   text: string;
   setText: (text: string) => void;
+  /** Discards the typed text, so that the field follows `defaultValue` again. */
+  resetText: () => void;
   /** Null when the field is empty or invalid. Until an edit it is `defaultValue`, unrounded. */
   value: number | null;
   isValid: boolean;
@@ -52,6 +54,7 @@ export function useNumberField({
       setTypedText(nextText);
       setIsErrorShown(false);
     },
+    resetText: () => setTypedText(null),
     value: isEdited || parsedValue === null ? parsedValue : defaultValue,
     isValid,
     isEdited,

@@ -5,6 +5,7 @@ export const dates = {
   range: '{{start}} – {{end}}',
   rangeWithYear: '{{range}}, {{year}}',
   dateAndTime: '{{date}}, {{time}}',
+  futureTime: "That time hasn't come yet, so it's set to now.",
   // The remaining values are date-fns format patterns.
   time12Hour: 'h:mm a',
   time24Hour: 'HH:mm',
