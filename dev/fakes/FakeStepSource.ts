@@ -53,7 +53,14 @@ export class FakeStepSource implements StepSource {
   }
 
   subscribeToLiveCount(startMs: number, listener: (stepCount: number) => void): Unsubscribe {
-    return this.updates.subscribe(() => listener(this.countSteps({ startMs, endMs: Infinity })));
+    const reportCount = () => {
+      const stepCount = this.countSteps({ startMs, endMs: Infinity });
+      if (stepCount > 0) {
+        listener(stepCount);
+      }
+    };
+    reportCount();
+    return this.updates.subscribe(reportCount);
   }
 
   async pruneHistory(beforeMs: number): Promise<void> {

@@ -44,8 +44,12 @@ test('mid-day with Premium, then the goal reached', async ({ page }) => {
 test('six digits, pounds, over target and free', async ({ page }) => {
   await openApp(page, { scenario: 'three-months', region: 'US', now: '2027-09-29T21:00' });
   await pressButton(page, 'Goals and badges');
+  await pressButton(page, /^Calorie target/);
+  await page.getByLabel('Calories a day').fill('1600');
+  await pressButton(page, 'Save');
   await pressButton(page, 'Back');
   await walkSteps(page, 100_000);
+  await pressButton(page, 'Nice!');
   await expect(getVisibleText(page, 'Goal reached')).toBeVisible();
   await captureState(page, 'today-over-target');
 });

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRegisterOpenSheet } from '../hooks/useOpenSheets';
 import { colors, radius, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 
@@ -35,6 +36,7 @@ export function BottomSheet({ title, isTitleHidden = false, message, onClose, ch
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
 
+  useRegisterOpenSheet();
   useEffect(() => {
     progress.set(withTiming(1, { duration: 240, easing: Easing.out(Easing.cubic) }));
   }, [progress]);

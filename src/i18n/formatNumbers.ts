@@ -9,6 +9,8 @@ import {
 } from '../domain/units';
 import { i18n } from '.';
 
+const MIN_GROUPED_LIMIT = 10_000;
+
 function createNumberFormat(decimalCount: number): Intl.NumberFormat {
   return new Intl.NumberFormat(i18n.language, {
     minimumFractionDigits: decimalCount,
@@ -23,9 +25,10 @@ export function formatNumber(value: number, decimalCount: 0 | 1 = 0): string {
   return NUMBER_FORMATS[decimalCount].format(value);
 }
 
-/** Has no thousands separator, so that each bound is valid input as it stands. */
 export function formatLimits({ min, max }: NumberLimits, unit?: string): string {
-  const range = i18n.t('units.range', { min, max });
+  // Smaller limits include years, which take no thousands separator.
+  const formatBound = max < MIN_GROUPED_LIMIT ? String : formatNumber;
+  const range = i18n.t('units.range', { min: formatBound(min), max: formatBound(max) });
   return unit === undefined ? range : i18n.t('units.quantity', { value: range, unit });
 }
 
