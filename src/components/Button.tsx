@@ -18,6 +18,8 @@ interface Props {
   onPress: () => unknown;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
+  /** Shows the spinner for an action that started without a press, such as by the return key. */
+  isBusy?: boolean;
   isCompact?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -28,23 +30,25 @@ export function Button({
   onPress,
   variant = 'primary',
   icon: Icon,
+  isBusy = false,
   isCompact = false,
   isDisabled = false,
   style,
 }: Props) {
   const { runAction, isRunning } = useExclusiveAction(onPress);
   const { backgroundColor, textColor } = VARIANTS[variant];
+  const hasSpinner = isRunning || isBusy;
 
   return (
     <AppPressable
       aria-label={label}
-      aria-busy={isRunning}
+      aria-busy={hasSpinner}
       disabled={isDisabled}
       onPress={runAction}
       style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
     >
-      {isRunning && <ActivityIndicator aria-hidden color={colors[textColor]} />}
-      {Icon && !isRunning && <Icon size={isCompact ? 18 : 20} color={colors[textColor]} />}
+      {hasSpinner && <ActivityIndicator aria-hidden color={colors[textColor]} />}
+      {Icon && !hasSpinner && <Icon size={isCompact ? 18 : 20} color={colors[textColor]} />}
       <AppText
         variant={isCompact ? 'body' : 'subheading'}
         color={textColor}

@@ -14,6 +14,8 @@ interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
   /** For a field whose row already shows its name. Screen readers still get the label. */
   isLabelHidden?: boolean;
+  /** For a narrow field whose row shows the hint or error. Screen readers still get it. */
+  isMessageHidden?: boolean;
   unit?: string;
   hint?: string;
   /** Replaces the hint. */
@@ -26,6 +28,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   isLabelHidden = false,
+  isMessageHidden = false,
   unit,
   hint,
   error,
@@ -67,7 +70,7 @@ export function TextField({
         />
         {unit !== undefined && <AppText color="textTertiary">{unit}</AppText>}
       </View>
-      {message !== undefined && (
+      {message !== undefined && !isMessageHidden && (
         <AppText aria-live="polite" variant="caption" color={hasError ? 'error' : 'textTertiary'}>
           {message}
         </AppText>

@@ -86,3 +86,11 @@ export async function findFirstChangedDate(
   );
   return row?.date ?? null;
 }
+
+/** Returns the time of the latest write, which no stored step is later than. 0 without steps. */
+export async function getStepsUpdatedAtMs(executor: SqlExecutor): Promise<number> {
+  const [row] = await executor.execute<{ updated_at_ms: number | null }>(
+    'SELECT max(updated_at_ms) AS updated_at_ms FROM step_days',
+  );
+  return row?.updated_at_ms ?? 0;
+}

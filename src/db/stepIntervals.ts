@@ -23,19 +23,16 @@ export async function listStepIntervals(
   return rows.map(mapStepIntervalRow);
 }
 
-/** Such an interval exists only after a time-zone change. */
-export async function findLastIntervalOfOtherDate(
+/** Returns the intervals that start in the range, whatever their date, oldest first. */
+export async function listStepIntervalsByTime(
   executor: SqlExecutor,
-  date: LocalDate,
   { startMs, endMs }: TimeRange,
-): Promise<StepInterval | null> {
-  const [row] = await executor.execute<StepIntervalRow>(
-    `SELECT * FROM step_intervals
-     WHERE start_ms >= ? AND start_ms < ? AND date <> ?
-     ORDER BY start_ms DESC LIMIT 1`,
-    [startMs, endMs, date],
+): Promise<StepInterval[]> {
+  const rows = await executor.execute<StepIntervalRow>(
+    'SELECT * FROM step_intervals WHERE start_ms >= ? AND start_ms < ? ORDER BY start_ms',
+    [startMs, endMs],
   );
-  return row ? mapStepIntervalRow(row) : null;
+  return rows.map(mapStepIntervalRow);
 }
 
 /** A stored interval keeps its date and the greater count. Returns the dates whose total grew. */

@@ -23,7 +23,8 @@ export type RootStackParamList = {
   WorkoutForm: { workoutId: string } | undefined;
 
   AddMeal: { date: LocalDate } | undefined;
-  AnalyseMeal: { mealId: string };
+  /** With `isNewPhoto`, leaving during the analysis cancels it and deletes the meal. */
+  AnalyseMeal: { mealId: string; isNewPhoto?: boolean };
   ReviewMeal: ReviewMealParams;
 
   Challenges: undefined;
@@ -42,7 +43,7 @@ export type RootStackParamList = {
   Widget: undefined;
   Premium: undefined;
   Account: undefined;
-  Support: undefined;
+  Support: { draftMessage: string } | undefined;
   Privacy: undefined;
   Calculations: undefined;
   Export: undefined;

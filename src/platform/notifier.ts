@@ -13,6 +13,8 @@ export interface LocalNotification {
 }
 
 export interface Notifier {
+  /** How long after `dueAtMs` the system can deliver a scheduled notification. */
+  getMaxDeliveryDelayMs(): number;
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Replaces the notification with the same id. Shows it at once if `dueAtMs` has passed. */

@@ -7,6 +7,7 @@ import {
 import type { Dependencies } from '../platform/dependencies';
 import { externalApi } from './externalApi';
 import { localApi } from './localApi';
+import { analysisQueueSlice } from './slices/analysisQueueSlice';
 import { deviceSlice } from './slices/deviceSlice';
 import { entitlementSlice } from './slices/entitlementSlice';
 import { notificationTargetSlice } from './slices/notificationTargetSlice';
@@ -16,6 +17,7 @@ import { stepsSlice } from './slices/stepsSlice';
 export const rootReducer = combineSlices(
   localApi,
   externalApi,
+  analysisQueueSlice,
   deviceSlice,
   entitlementSlice,
   notificationTargetSlice,

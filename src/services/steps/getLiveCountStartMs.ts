@@ -1,5 +1,5 @@
 import { stepSyncRecord } from '../../db/records/stepSyncRecord';
-import { findLastIntervalOfOtherDate } from '../../db/stepIntervals';
+import { listStepIntervalsByTime } from '../../db/stepIntervals';
 import { type LocalDate, toStartOfDay } from '../../domain/dates';
 import { STEP_INTERVAL_MS } from '../../domain/steps';
 import type { Dependencies } from '../../platform/dependencies';
@@ -15,10 +15,11 @@ export async function getLiveCountStartMs(
   const nowMs = clock.getNowMs();
   const midnightMs = toStartOfDay(today).getTime();
   const syncState = await stepSyncRecord.read(storage);
-  const otherDateInterval = await findLastIntervalOfOtherDate(database, today, {
+  const intervals = await listStepIntervalsByTime(database, {
     startMs: midnightMs,
     endMs: nowMs + STEP_INTERVAL_MS,
   });
+  const otherDateInterval = intervals.filter(interval => interval.date !== today).at(-1);
   return Math.max(
     midnightMs,
     syncState ? Math.min(syncState.cutoffMs, nowMs) : 0,
