@@ -1,0 +1,6 @@
+import type { CoachTurn } from '../../contract/coach';
+
+export interface CoachMessage extends CoachTurn {
+  id: string;
+  createdAtMs: number;
+}
