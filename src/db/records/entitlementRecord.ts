@@ -1,5 +1,5 @@
-import type { Entitlement } from '../../domain/entitlement';
+import type { CachedEntitlement } from '../../domain/entitlement';
 import { defineRecord } from './defineRecord';
 
 /** The store's last answer, for use while the store is unreachable. */
-export const entitlementRecord = defineRecord<Entitlement | null>('entitlement', null);
+export const entitlementRecord = defineRecord<CachedEntitlement | null>('entitlement', null);
