@@ -17,8 +17,11 @@ interface State {
   activePlan: PremiumPlan | null;
   /** A purchase from another phone, which only Restore finds. */
   restorablePlan: PremiumPlan | null;
+  willRenew: boolean;
   purchaseOutcome: PurchaseOutcome;
   isStoreAvailable: boolean;
+  /** `getProducts` waits this long on the clock. */
+  productsDelayMs: number;
 }
 
 /** Grants Premium at once, and renews it until `setActivePlan(null)`. */
@@ -34,8 +37,10 @@ export class FakeBilling implements Billing {
     this.state = {
       activePlan: null,
       restorablePlan: null,
+      willRenew: true,
       purchaseOutcome: 'purchased',
       isStoreAvailable: true,
+      productsDelayMs: 0,
       ...state,
     };
   }
@@ -46,6 +51,10 @@ export class FakeBilling implements Billing {
   }
 
   async getProducts(): Promise<StoreProduct[]> {
+    const { productsDelayMs } = this.state;
+    if (productsDelayMs > 0) {
+      await new Promise<void>(resolve => this.clock.setTimer(productsDelayMs, resolve));
+    }
     this.assertStoreAvailable();
     return PRODUCTS;
   }
@@ -69,7 +78,7 @@ export class FakeBilling implements Billing {
       return null;
     }
     const expiresAtMs = addMonths(this.clock.getNowMs(), MONTH_COUNT_BY_PLAN[plan]).getTime();
-    return { plan, expiresAtMs, willRenew: true, receipt: TEST_RECEIPT };
+    return { plan, expiresAtMs, willRenew: this.state.willRenew, receipt: TEST_RECEIPT };
   }
 
   subscribeToPurchaseUpdates(listener: () => void): Unsubscribe {
