@@ -1,5 +1,6 @@
 import { PremiumBanner } from '../../../src/components/premium/PremiumBanner';
 import { createDatabase } from '../../../src/db/createDatabase';
+import type { SqlExecutor } from '../../../src/platform/database';
 import type { Dependencies } from '../../../src/platform/dependencies';
 import { createFakeDependencies, type FakeDependencies } from '../../fakes/createFakeDependencies';
 import { FakeClock } from '../../fakes/FakeClock';
@@ -17,6 +18,7 @@ const CLOCK_TICK_MS = 250;
 
 /** The panel and the browser tests drive the phone through `fakes`. */
 export interface PreviewPhone {
+  connection: SqlExecutor;
   dependencies: Dependencies;
   fakes: FakeDependencies;
   photoPicker: BrowserPhotoPicker;
@@ -32,7 +34,7 @@ declare global {
 
 export async function createPreviewPhone(options: PreviewOptions): Promise<PreviewPhone> {
   const storage = await openPhoneStorage(options);
-  const connection = await openPreviewConnection(storage);
+  const connection = await openPreviewConnection(storage, options);
   const files = await loadPreviewFiles(storage);
   const clock = new FakeClock(options.now ?? Date.now());
   const fakes = {
@@ -69,7 +71,9 @@ export async function createPreviewPhone(options: PreviewOptions): Promise<Previ
   window.addEventListener('pagehide', () => {
     advanceClock();
     preview.clockOffsetMs = clock.getNowMs() - Date.now();
-    storage.writeState(states);
+    if (options.isSaving) {
+      storage.writeState(states);
+    }
   });
 
   // A scenario's friends and challenges exist only in the fake backend.
@@ -80,6 +84,7 @@ export async function createPreviewPhone(options: PreviewOptions): Promise<Previ
   fakes.links.launchUrl = options.launchUrl;
 
   return {
+    connection,
     dependencies: {
       ...fakes,
       api: serverClients ?? fakes.api,

@@ -9,9 +9,7 @@ const PHOTO_ARCHIVE = 'photos.zip';
 export async function loadPreviewFiles(storage: PhoneStorage): Promise<FakeFileStorage> {
   const files = new FakeFileStorage(async path => {
     if (path.startsWith(PHOTO_DIRECTORY)) {
-      await storage.writeFile(PHOTO_ARCHIVE, () =>
-        zipSync(files.getTree(PHOTO_DIRECTORY), { level: 0 }),
-      );
+      await storage.writeFile(PHOTO_ARCHIVE, zipSync(files.getTree(PHOTO_DIRECTORY), { level: 0 }));
     }
   });
   const archive = await storage.readFile(PHOTO_ARCHIVE);

@@ -3,14 +3,21 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { SqlExecutor, SqlValue } from '../../../src/platform/database';
 import { createSqlJsConnection } from '../../fakes/createSqlJsConnection';
 import type { PhoneStorage } from './phoneStorage';
+import type { PreviewOptions } from './previewOptions';
 
 const DATABASE_FILE = 'stepmint.sqlite';
 
 /** sql.js works in memory, so this connection saves the file after each committed change. */
-export async function openPreviewConnection(storage: PhoneStorage): Promise<SqlExecutor> {
+export async function openPreviewConnection(
+  storage: PhoneStorage,
+  { isSaving }: PreviewOptions,
+): Promise<SqlExecutor> {
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
   const sqlJsDatabase = new Database(await storage.readFile(DATABASE_FILE));
   const connection = createSqlJsConnection(sqlJsDatabase);
+  if (!isSaving) {
+    return connection;
+  }
   let isInTransaction = false;
 
   // Exporting reopens the connection, which resets both its pragmas and total_changes().
@@ -31,7 +38,7 @@ export async function openPreviewConnection(storage: PhoneStorage): Promise<SqlE
         isInTransaction = sql.startsWith('BEGIN');
       }
       if (!isInTransaction && hasUnsavedChanges()) {
-        await storage.writeFile(DATABASE_FILE, exportDatabase);
+        await storage.writeFile(DATABASE_FILE, exportDatabase());
       }
       return rows;
     },

@@ -5,26 +5,14 @@ export interface PhoneStorage {
   readState(): Record<string, object> | null;
   writeState(state: Record<string, object>): void;
   readFile(name: string): Promise<Uint8Array | null>;
-  /** Takes a function, so that storage which keeps nothing costs no serialisation. */
-  writeFile(name: string, getBytes: () => Uint8Array): Promise<void>;
+  writeFile(name: string, bytes: Uint8Array): Promise<void>;
 }
-
-const MEMORY_STORAGE: PhoneStorage = {
-  readState: () => null,
-  writeState: () => {},
-  readFile: async () => null,
-  writeFile: async () => {},
-};
 
 /** State goes to localStorage, which can be written as the page closes; files go to OPFS. */
 export async function openPhoneStorage({
-  isPersistent,
   phoneName,
   scenario,
 }: PreviewOptions): Promise<PhoneStorage> {
-  if (!isPersistent) {
-    return MEMORY_STORAGE;
-  }
   const key = `phone-${phoneName}`;
   const root = await navigator.storage.getDirectory();
   const directory = await root.getDirectoryHandle(key, { create: true });
@@ -43,10 +31,10 @@ export async function openPhoneStorage({
       const file = await handle.getFile();
       return file.size === 0 ? null : new Uint8Array(await file.arrayBuffer());
     },
-    async writeFile(name, getBytes) {
+    async writeFile(name, bytes) {
       const handle = await directory.getFileHandle(name, { create: true });
       const stream = await handle.createWritable();
-      await stream.write(getBytes() as Uint8Array<ArrayBuffer>);
+      await stream.write(bytes as Uint8Array<ArrayBuffer>);
       await stream.close();
     },
   };

@@ -8,7 +8,7 @@ export interface PreviewOptions {
   countryCode: string;
   isPremium: boolean;
   hasInsets: boolean;
-  isPersistent: boolean;
+  isSaving: boolean;
   isApiFake: boolean;
   launchUrl: string | null;
   fault: string | null;
@@ -32,7 +32,7 @@ export function parsePreviewOptions(search: string): PreviewOptions {
     countryCode: parameters.get('region') ?? 'GB',
     isPremium: parameters.has('premium'),
     hasInsets: parameters.has('insets'),
-    isPersistent: parameters.get('storage') !== 'memory',
+    isSaving: !parameters.has('no-save'),
     isApiFake: parameters.get('api') === 'fake',
     launchUrl: parameters.get('link'),
     fault: parameters.get('fault'),
