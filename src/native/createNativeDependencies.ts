@@ -33,7 +33,7 @@ import { getBillingModule } from './specs/NativeBilling';
 import { getPedometerModule } from './specs/NativePedometer';
 import { getStepCounterModule } from './specs/NativeStepCounter';
 import { getWidgetsModule } from './specs/NativeWidgets';
-import { tokenStorage } from './tokenStorage';
+import { createTokenStorage } from './tokenStorage';
 import { createWidgetWriter } from './widgetWriter';
 
 const IS_IOS = Platform.OS === 'ios';
@@ -53,6 +53,7 @@ function createStepSource(permissionStorage: KeyValueStorage): StepSource {
 
 export function createNativeDependencies(): Dependencies {
   const apiUrl = getApiUrl();
+  const tokenStorage = createTokenStorage('app.stepmint.token');
   // Separate from the user's records, because deleting those does not reset a permission.
   const permissionStorage = createAsyncStorage('permissions');
 
@@ -64,6 +65,7 @@ export function createNativeDependencies(): Dependencies {
     billing: createBilling(getBillingModule(), IS_IOS ? 'apple' : 'google', links),
     clock,
     database: createDatabase(openSqliteConnection),
+    deletionTokenStorage: createTokenStorage('app.stepmint.deletionToken'),
     documentPicker,
     files: fileStorage,
     haptics,

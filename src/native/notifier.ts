@@ -8,6 +8,7 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from 'react-native-notify-kit';
+import { HOUR_MS } from '../domain/dates';
 import { i18n } from '../i18n';
 import type { Clock } from '../platform/device';
 import type { LocalNotification, NotificationTarget, Notifier } from '../platform/notifier';
@@ -97,6 +98,7 @@ export function createNotifier(permissionHistory: PermissionHistory, clock: Cloc
     },
 
     cancelNotification: id => notifee.cancelNotification(id),
+    getMaxDeliveryDelayMs: () => (Platform.OS === 'android' ? HOUR_MS : 0),
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
     getLaunchTarget: async () => getTarget((await notifee.getInitialNotification())?.notification),
 
