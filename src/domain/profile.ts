@@ -39,6 +39,7 @@ export const STRIDE_LIMITS: Record<LengthUnit, NumberLimits> = {
 };
 
 const MIN_AGE_YEARS = 5;
+const ADULT_AGE_YEARS = 18;
 const MAX_AGE_YEARS = 120;
 const DEFAULT_STRIDE_CM = 70;
 const STRIDE_TO_HEIGHT_RATIOS = { male: 0.415, female: 0.413, unspecified: 0.414 };
@@ -62,6 +63,11 @@ export function createDefaultProfile(countryCode: string): Profile {
 
 export function getBirthYearLimits(currentYear: number): NumberLimits {
   return { min: currentYear - MAX_AGE_YEARS, max: currentYear - MIN_AGE_YEARS, decimalCount: 0 };
+}
+
+/** Only the birth year is known, so someone who turns 18 this year may still be 17. */
+export function mayBeMinor(ageYears: number): boolean {
+  return ageYears <= ADULT_AGE_YEARS;
 }
 
 /** A stride is the length of one step. */

@@ -1,8 +1,7 @@
-import type { Sex } from './profile';
+import { mayBeMinor, type Sex } from './profile';
 
 const SEDENTARY_FACTOR = 1.2;
 const MIN_HEALTHY_BMI = 18.5;
-const ADULT_AGE_YEARS = 18;
 const ROUNDING_KCAL = 10;
 /** A target this close to the current weight asks for neither a loss nor a gain. */
 const MAINTENANCE_MARGIN_KG = 0.5;
@@ -49,8 +48,6 @@ function selectPlan({
   if (targetKg > weightKg) {
     return 'gain';
   }
-  // Only the birth year is known, so someone who turns 18 this year may still be 17.
-  const mayBeMinor = ageYears <= ADULT_AGE_YEARS;
   const targetBmi = targetKg / (heightCm / 100) ** 2;
-  return mayBeMinor || targetBmi < MIN_HEALTHY_BMI ? 'maintain' : 'lose';
+  return mayBeMinor(ageYears) || targetBmi < MIN_HEALTHY_BMI ? 'maintain' : 'lose';
 }
