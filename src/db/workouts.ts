@@ -1,4 +1,4 @@
-import type { DateRange } from '../domain/dates';
+import type { DateRange, LocalDate } from '../domain/dates';
 import type { Workout } from '../domain/workouts';
 import type { SqlExecutor } from '../platform/database';
 
@@ -45,4 +45,25 @@ export async function upsertWorkouts(executor: SqlExecutor, workouts: Workout[])
      FROM json_each(?)`,
     [JSON.stringify(workouts)],
   );
+}
+
+export async function findWorkout(executor: SqlExecutor, id: string): Promise<Workout | null> {
+  const [row] = await executor.execute<WorkoutRow>('SELECT * FROM workouts WHERE id = ?', [id]);
+  return row ? mapWorkoutRow(row) : null;
+}
+
+/** Returns the date of the latest workout on or before `maxDate`. */
+export async function findLastWorkoutDate(
+  executor: SqlExecutor,
+  maxDate: LocalDate,
+): Promise<LocalDate | null> {
+  const [row] = await executor.execute<{ date: string | null }>(
+    'SELECT max(date) AS date FROM workouts WHERE date <= ?',
+    [maxDate],
+  );
+  return row?.date ?? null;
+}
+
+export async function deleteWorkout(executor: SqlExecutor, id: string): Promise<void> {
+  await executor.execute('DELETE FROM workouts WHERE id = ?', [id]);
 }

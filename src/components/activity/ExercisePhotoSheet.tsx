@@ -1,0 +1,117 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { AnalysedExercise } from '../../../contract/analysis';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import type { PhotoOrigin } from '../../platform/photoPicker';
+import { useAnalyseExercisePhotoMutation } from '../../store/endpoints/workoutEndpoints';
+import { colors } from '../../theme';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { IconTile } from '../IconTile';
+import { PhotoPickNotice } from '../photo/PhotoPickNotice';
+import { ExercisePhotoFailure } from './ExercisePhotoFailure';
+import { ExerciseSuggestion } from './ExerciseSuggestion';
+
+interface Props {
+  onConfirm: (suggestion: AnalysedExercise) => void;
+  onClose: () => void;
+}
+
+export function ExercisePhotoSheet({ onConfirm, onClose }: Props) {
+  const { t } = useTranslation();
+  const { pickPhoto, pickFailure } = usePhotoPicker();
+  const [analysePhoto, analysis] = useAnalyseExercisePhotoMutation();
+  const [jpegBase64, setJpegBase64] = useState<string | null>(null);
+
+  async function pickAndAnalysePhoto(origin: PhotoOrigin) {
+    const pickedJpegBase64 = await pickPhoto(origin);
+    if (pickedJpegBase64 !== null) {
+      setJpegBase64(pickedJpegBase64);
+      analysePhoto(pickedJpegBase64);
+    }
+  }
+
+  function discardPhoto() {
+    setJpegBase64(null);
+    analysis.reset();
+  }
+
+  function renderStep() {
+    if (jpegBase64 === null) {
+      return (
+        <>
+          {pickFailure ? (
+            <PhotoPickNotice failure={pickFailure} />
+          ) : (
+            <EmptyState
+              illustration={<IconTile icon={Camera} color="coach" size={64} />}
+              title={t('activity.photo.title')}
+              message={t('activity.photo.message')}
+            />
+          )}
+          <Button
+            label={t('activity.photo.take')}
+            icon={Camera}
+            onPress={() => pickAndAnalysePhoto('camera')}
+          />
+          <Button
+            label={t('activity.photo.choose')}
+            icon={ImageIcon}
+            variant="secondary"
+            onPress={() => pickAndAnalysePhoto('gallery')}
+          />
+        </>
+      );
+    }
+    if (analysis.data) {
+      return (
+        <ExerciseSuggestion
+          suggestion={analysis.data}
+          onConfirm={onConfirm}
+          onDiscardPhoto={discardPhoto}
+        />
+      );
+    }
+    if (analysis.isError || analysis.data === null) {
+      return (
+        <ExercisePhotoFailure
+          errorCode={analysis.error?.code}
+          onRetry={() => analysePhoto(jpegBase64)}
+          onDiscardPhoto={discardPhoto}
+          onClose={onClose}
+        />
+      );
+    }
+    return (
+      <>
+        <EmptyState
+          illustration={
+            <ActivityIndicator
+              aria-hidden
+              size="large"
+              color={colors.coach}
+              style={styles.spinner}
+            />
+          }
+          title={t('activity.photo.analysing')}
+          message={t('activity.photo.analysingMessage')}
+        />
+        <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+      </>
+    );
+  }
+
+  return (
+    <BottomSheet title={t('activity.photo.title')} isTitleHidden onClose={onClose}>
+      {renderStep()}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { height: 64 },
+});

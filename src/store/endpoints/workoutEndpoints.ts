@@ -1,0 +1,56 @@
+import { deleteWorkout, upsertWorkouts } from '../../db/workouts';
+import type { LocalDate } from '../../domain/dates';
+import type { Workout } from '../../domain/workouts';
+import { analyseExercisePhoto } from '../../services/workouts/analyseExercisePhoto';
+import { getEditableWorkout } from '../../services/workouts/getEditableWorkout';
+import { getFormulaWeight } from '../../services/workouts/getFormulaWeight';
+import {
+  FIRST_PAGE_MAX_DATE,
+  getWorkoutPage,
+  type WorkoutPage,
+} from '../../services/workouts/getWorkoutPage';
+import { externalApi } from '../externalApi';
+import { localApi } from '../localApi';
+import { toQueryFn } from '../toQueryFn';
+
+export const {
+  useListWorkoutPagesInfiniteQuery,
+  useGetEditableWorkoutQuery,
+  useGetFormulaWeightQuery,
+  useSaveWorkoutMutation,
+  useDeleteWorkoutMutation,
+} = localApi.injectEndpoints({
+  endpoints: build => ({
+    listWorkoutPages: build.infiniteQuery<WorkoutPage, void, LocalDate>({
+      infiniteQueryOptions: {
+        initialPageParam: FIRST_PAGE_MAX_DATE,
+        getNextPageParam: lastPage => lastPage.nextMaxDate,
+      },
+      queryFn: ({ pageParam }, queryApi) => toQueryFn(getWorkoutPage)(pageParam, queryApi),
+      providesTags: ['Profile', 'Workouts'],
+    }),
+    // A form's initial values: read each time it opens, and not again after it deletes the workout.
+    getEditableWorkout: build.query({
+      queryFn: toQueryFn(getEditableWorkout),
+      keepUnusedDataFor: 0,
+    }),
+    getFormulaWeight: build.query({
+      queryFn: toQueryFn(getFormulaWeight),
+      providesTags: ['Weight'],
+    }),
+    saveWorkout: build.mutation({
+      queryFn: toQueryFn(({ database }, workout: Workout) => upsertWorkouts(database, [workout])),
+      invalidatesTags: ['Workouts'],
+    }),
+    deleteWorkout: build.mutation({
+      queryFn: toQueryFn(({ database }, workoutId: string) => deleteWorkout(database, workoutId)),
+      invalidatesTags: ['Workouts'],
+    }),
+  }),
+});
+
+export const { useAnalyseExercisePhotoMutation } = externalApi.injectEndpoints({
+  endpoints: build => ({
+    analyseExercisePhoto: build.mutation({ queryFn: toQueryFn(analyseExercisePhoto) }),
+  }),
+});
