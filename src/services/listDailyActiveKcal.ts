@@ -1,17 +1,19 @@
 import { listStepIntervals } from '../db/stepIntervals';
 import { listWeightEntriesAround } from '../db/weightEntries';
 import { listWorkouts } from '../db/workouts';
-import { calculateWalkingKcal, countStepsOutsideWorkouts } from '../domain/activeKcal';
+import { distributeWalkingKcal, distributeWorkoutKcal } from '../domain/activeKcal';
 import { type DateRange, listDates, type LocalDate, shiftDate } from '../domain/dates';
+import { sumValues, type TimedValue } from '../domain/history';
 import { getStrideCm } from '../domain/profile';
 import { selectFormulaWeight } from '../domain/weight';
 import type { Dependencies } from '../platform/dependencies';
-import { sumBy } from '../utils/math';
 import { getProfile } from './profile';
 
 interface DailyActiveKcal {
   date: LocalDate;
   kcal: number;
+  /** When the kcal were burned. The values add up to `kcal`. */
+  timedKcal: TimedValue[];
   /** True when the formula used the default weight. */
   isEstimated: boolean;
 }
@@ -34,12 +36,11 @@ export async function listDailyActiveKcal(
     const weight = selectFormulaWeight(weightEntries, date);
     const dayIntervals = intervals.filter(interval => interval.date === date);
     const dayWorkouts = workouts.filter(workout => workout.date === date);
-    const walkingKcal = calculateWalkingKcal({
-      stepCount: countStepsOutsideWorkouts(dayIntervals, workouts),
-      strideCm: getStrideCm(profile),
-      weightKg: weight.kg,
-    });
-    const workoutKcal = sumBy(dayWorkouts, workout => workout.kcal);
-    return { date, kcal: Math.round(walkingKcal + workoutKcal), isEstimated: weight.isEstimated };
+    const body = { strideCm: getStrideCm(profile), weightKg: weight.kg };
+    const timedKcal = [
+      ...distributeWalkingKcal(dayIntervals, workouts, body),
+      ...dayWorkouts.flatMap(distributeWorkoutKcal),
+    ];
+    return { date, kcal: sumValues(timedKcal), timedKcal, isEstimated: weight.isEstimated };
   });
 }

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { formatShortDate } from '../../i18n/formatDates';
+import { formatWeight, formatWeightValue } from '../../i18n/formatNumbers';
+import { useGetWeightForecastQuery } from '../../store/endpoints/weightEndpoints';
+import { useProfile, useToday } from '../../store/hooks';
+import { AppText } from '../AppText';
+import { Metric } from '../Metric';
+import { InsightPanel } from './InsightPanel';
+
+export function WeightTrendPanel() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { weightUnit } = useProfile();
+  const forecastQuery = useGetWeightForecastQuery(today);
+  const forecast = forecastQuery.data;
+
+  function formatChange(changeKg: number): string {
+    const value = formatWeightValue(Math.abs(changeKg), weightUnit);
+    if (value === formatWeightValue(0, weightUnit)) {
+      return value;
+    }
+    return t(changeKg < 0 ? 'history.insights.loss' : 'history.insights.gain', { value });
+  }
+
+  return (
+    <InsightPanel
+      title={t('history.insights.panels.weightTrend')}
+      tint="weight"
+      query={forecastQuery}
+      requirement={t('history.insights.noTrend')}
+      onPress={() => navigation.navigate('Weight')}
+    >
+      {forecast && forecast.kgPerWeek !== null && forecast.trendKg !== null && (
+        <>
+          <Metric
+            value={formatChange(forecast.kgPerWeek)}
+            unit={t('history.insights.perWeek', { unit: t(`units.${weightUnit}`) })}
+          />
+          <AppText variant="caption" color="textSecondary">
+            {forecast.targetDate === null
+              ? t('history.insights.trendWeight', {
+                  weight: formatWeight(forecast.trendKg, weightUnit),
+                })
+              : t('history.insights.targetDate', {
+                  date: formatShortDate(forecast.targetDate, today),
+                })}
+          </AppText>
+        </>
+      )}
+    </InsightPanel>
+  );
+}
