@@ -29,6 +29,10 @@ export function changeDraftKcal(draft: ItemDraft, kcalText: string): ItemDraft {
   return { ...draft, kcalText, baseline };
 }
 
+export function isEmptyDraft({ name, gramsText, kcalText }: ItemDraft): boolean {
+  return [name, gramsText, kcalText].every(text => text.trim() === '');
+}
+
 /** Grams are optional, and kcal are required. */
 export function validateDraft({ gramsText, kcalText }: ItemDraft) {
   return {

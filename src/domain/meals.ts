@@ -30,6 +30,16 @@ export interface MealItem {
 /** An item that is not stored yet. Null `kcal` must be entered by the user. */
 export type CandidateItem = Omit<MealItem, 'kcal'> & { kcal: number | null };
 
+export const EMPTY_ITEM: CandidateItem = {
+  name: '',
+  grams: null,
+  kcal: null,
+  proteinG: null,
+  carbsG: null,
+  fatG: null,
+  portionLabel: null,
+};
+
 /** `pending` and `failed` describe the analysis of a photo meal, which has no items yet. */
 export type MealStatus = 'complete' | 'pending' | 'failed';
 

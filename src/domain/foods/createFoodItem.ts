@@ -1,5 +1,5 @@
 import { MAX_ITEM_NAME_LENGTH } from '../../../contract/analysis';
-import type { CandidateItem } from '../meals';
+import { type CandidateItem, EMPTY_ITEM } from '../meals';
 import type { Food, FoodAmount } from './food';
 import { type Portion, resolveGenericPortion, resolvePortion } from './resolvePortion';
 
@@ -37,13 +37,10 @@ function getNaturalAmount(food: Food): FoodAmount {
 
 function createItemWithoutNutrients(name: string, { grams, portionLabel }: Portion): CandidateItem {
   return {
+    ...EMPTY_ITEM,
     name: name.slice(0, MAX_ITEM_NAME_LENGTH).trimEnd(),
     grams: grams === null ? null : roundToTenth(grams),
     portionLabel,
-    kcal: null,
-    proteinG: null,
-    carbsG: null,
-    fatG: null,
   };
 }
 

@@ -80,13 +80,11 @@ export const mealAnalysisApi = externalApi.injectEndpoints({
 export const {
   useAppendMealItemsMutation,
   useCreatePendingMealMutation,
-  useDeleteMealWithPhotoMutation,
   useFindMealQuery,
   useGetFoodDayQuery,
   useGetItemSuggestionsQuery,
   useGetRemainingAnalysisCountQuery,
   useRemoveMealItemMutation,
-  useRestoreMealMutation,
   useRetryMealAnalysisMutation,
   useSaveMealMutation,
 } = mealApi;

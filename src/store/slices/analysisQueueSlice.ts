@@ -2,12 +2,13 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { mealAnalysisApi, mealApi } from '../endpoints/mealEndpoints';
 
 interface AnalysisQueueState {
-  activeMealId: string | null;
+  /** The meal whose analysis is running or finished last. */
+  lastMealId: string | null;
   /** The last analysis left its meal pending, so the queue waits for its next trigger. */
   isStalled: boolean;
 }
 
-const initialState: AnalysisQueueState = { activeMealId: null, isStalled: false };
+const initialState: AnalysisQueueState = { lastMealId: null, isStalled: false };
 const { analysePendingMeal } = mealAnalysisApi.endpoints;
 const { createPendingMeal, retryMealAnalysis } = mealApi.endpoints;
 
@@ -18,12 +19,11 @@ export const analysisQueueSlice = createSlice({
   extraReducers: builder =>
     builder
       .addMatcher(analysePendingMeal.matchPending, (_, { meta }) => ({
-        activeMealId: meta.arg.originalArgs,
+        lastMealId: meta.arg.originalArgs,
         isStalled: false,
       }))
-      .addMatcher(analysePendingMeal.matchFulfilled, () => initialState)
       .addMatcher(analysePendingMeal.matchRejected, (_, { meta }) => ({
-        activeMealId: null,
+        lastMealId: null,
         isStalled: !meta.aborted,
       }))
       .addMatcher(

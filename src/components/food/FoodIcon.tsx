@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Apple from 'lucide-react-native/icons/apple';
+import Bean from 'lucide-react-native/icons/bean';
+import CakeSlice from 'lucide-react-native/icons/cake-slice';
+import Carrot from 'lucide-react-native/icons/carrot';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Croissant from 'lucide-react-native/icons/croissant';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Drumstick from 'lucide-react-native/icons/drumstick';
+import Egg from 'lucide-react-native/icons/egg';
+import Fish from 'lucide-react-native/icons/fish';
+import Milk from 'lucide-react-native/icons/milk';
+import Nut from 'lucide-react-native/icons/nut';
+import Popcorn from 'lucide-react-native/icons/popcorn';
+import Soup from 'lucide-react-native/icons/soup';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Wheat from 'lucide-react-native/icons/wheat';
+import type { FoodCategory } from '../../domain/foods/food';
+import { getFoodCategory } from '../../domain/foods/getFoodCategory';
+import { IconTile } from '../IconTile';
+
+const ICONS_BY_CATEGORY: Record<FoodCategory, LucideIcon> = {
+  bread: Croissant,
+  cheese: Milk,
+  condiment: Droplet,
+  dairy: Milk,
+  dish: Utensils,
+  drink: Coffee,
+  egg: Egg,
+  fish: Fish,
+  fruit: Apple,
+  grain: Wheat,
+  legume: Bean,
+  meat: Drumstick,
+  nut: Nut,
+  snack: Popcorn,
+  soup: Soup,
+  sweet: CakeSlice,
+  vegetable: Carrot,
+};
+
+interface Props {
+  itemName: string;
+  size?: number;
+}
+
+export function FoodIcon({ itemName, size }: Props) {
+  const icon = ICONS_BY_CATEGORY[getFoodCategory(itemName) ?? 'dish'];
+
+  return <IconTile icon={icon} color="food" size={size} />;
+}

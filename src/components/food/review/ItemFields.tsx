@@ -1,0 +1,119 @@
+import X from 'lucide-react-native/icons/x';
+import { type ComponentRef, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { MAX_ITEM_NAME_LENGTH } from '../../../../contract/analysis';
+import {
+  changeDraftGrams,
+  changeDraftKcal,
+  type ItemDraft,
+  validateDraft,
+} from '../../../domain/itemDraft';
+import { ITEM_LIMITS } from '../../../domain/meals';
+import { formatLimits } from '../../../i18n/formatNumbers';
+import { sizes, spacing, textVariants } from '../../../theme';
+import { AppText } from '../../AppText';
+import { IconButton } from '../../IconButton';
+import { InlineTextInput } from '../InlineTextInput';
+import { AmountField } from './AmountField';
+
+interface Props {
+  draft: ItemDraft;
+  itemNumber: number;
+  /** Puts the name on a line of its own. */
+  isStacked: boolean;
+  /** Until then, empty calories are not marked. */
+  areErrorsShown: boolean;
+  onChange: (draft: ItemDraft) => void;
+  onRemove: () => void;
+}
+
+export function ItemFields({
+  draft,
+  itemNumber,
+  isStacked,
+  areErrorsShown,
+  onChange,
+  onRemove,
+}: Props) {
+  const { t } = useTranslation();
+  const kcalInputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  const name = draft.name.trim() || t('food.review.unnamedItem', { number: itemNumber });
+  const { isGramsValid, isKcalValid } = validateDraft(draft);
+  const hasKcalError = !isKcalValid && (areErrorsShown || draft.kcalText !== '');
+
+  return (
+    <View style={styles.item}>
+      <View style={[styles.fields, isStacked ? styles.stackedFields : styles.besideRemoveButton]}>
+        <View style={[styles.name, isStacked && [styles.stackedName, styles.besideRemoveButton]]}>
+          <InlineTextInput
+            aria-label={t('food.review.name', { number: itemNumber })}
+            autoFocus={draft.baseline.name === ''}
+            placeholder={t('food.review.namePlaceholder')}
+            enterKeyHint="next"
+            maxLength={MAX_ITEM_NAME_LENGTH}
+            value={draft.name}
+            onChangeText={text => onChange({ ...draft, name: text })}
+            onSubmitEditing={() => kcalInputRef.current?.focus()}
+            style={styles.nameInput}
+          />
+        </View>
+        <AmountField
+          aria-label={t('food.review.grams', { name })}
+          placeholder={isStacked ? t('food.review.gramsPlaceholder') : undefined}
+          unit={t('units.g')}
+          keyboardType="decimal-pad"
+          isInvalid={!isGramsValid}
+          value={draft.gramsText}
+          onChangeText={text => onChange(changeDraftGrams(draft, text))}
+          style={isStacked ? styles.stackedAmount : styles.grams}
+        />
+        <AmountField
+          ref={kcalInputRef}
+          aria-label={t('food.review.kcal', { name })}
+          placeholder={isStacked ? t('food.review.kcalPlaceholder') : undefined}
+          unit={t('units.kcal')}
+          keyboardType="number-pad"
+          isInvalid={hasKcalError}
+          value={draft.kcalText}
+          onChangeText={text => onChange(changeDraftKcal(draft, text))}
+          style={isStacked ? styles.stackedAmount : styles.kcal}
+        />
+        <View style={styles.removeButton}>
+          <IconButton
+            icon={X}
+            label={t('food.removeItem', { name })}
+            variant="plain"
+            color="textTertiary"
+            onPress={onRemove}
+          />
+        </View>
+      </View>
+      {!isGramsValid && (
+        <AppText aria-live="polite" variant="caption" color="error">
+          {t('common.invalidDecimal', { range: formatLimits(ITEM_LIMITS.grams, t('units.g')) })}
+        </AppText>
+      )}
+      {hasKcalError && (
+        <AppText aria-live="polite" variant="caption" color="error">
+          {t('common.invalidInteger', { range: formatLimits(ITEM_LIMITS.kcal, t('units.kcal')) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: 6, paddingVertical: spacing.betweenCards },
+  fields: { flexDirection: 'row', columnGap: 6 },
+  stackedFields: { flexWrap: 'wrap', marginTop: -spacing.sm, marginBottom: spacing.xs },
+  besideRemoveButton: { paddingRight: sizes.touchTarget - spacing.betweenCards },
+  name: { flexGrow: 1, flexShrink: 1, width: 0, flexDirection: 'row' },
+  stackedName: { width: '100%' },
+  nameInput: { fontWeight: textVariants.bodyStrong.fontWeight },
+  grams: { width: 74 },
+  kcal: { width: 90 },
+  stackedAmount: { flex: 1 },
+  removeButton: { position: 'absolute', top: 2, right: -spacing.betweenCards },
+});

@@ -1,0 +1,60 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { loadFoodIndex } from '../../../domain/foods/loadFoodIndex';
+import { MAX_FOOD_TEXT_LENGTH } from '../../../domain/foods/parseFoodList';
+import { colors, radius, spacing } from '../../../theme';
+import { IconButton } from '../../IconButton';
+import { InlineTextInput } from '../InlineTextInput';
+
+interface Props {
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+export function FoodSearchField({ text, onChangeText }: Props) {
+  const { t } = useTranslation();
+
+  useEffect(() => {
+    loadFoodIndex();
+  }, []);
+
+  return (
+    <View style={styles.field}>
+      <Search size={20} color={colors.textTertiary} />
+      <InlineTextInput
+        autoFocus
+        aria-label={t('food.search.label')}
+        placeholder={t('food.search.placeholder')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_FOOD_TEXT_LENGTH}
+        value={text}
+        onChangeText={onChangeText}
+      />
+      {text !== '' && (
+        <IconButton
+          icon={X}
+          label={t('food.search.clear')}
+          variant="plain"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.insideCard,
+    paddingRight: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surfaceVariant,
+  },
+});

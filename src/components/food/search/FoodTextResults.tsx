@@ -1,0 +1,77 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { createFoodItem, createUnmatchedItem } from '../../../domain/foods/createFoodItem';
+import { type CandidateItem, EMPTY_ITEM, isValidItem, type MealItem } from '../../../domain/meals';
+import { colors } from '../../../theme';
+import { Button } from '../../Button';
+import { Card } from '../../Card';
+import { EmptyState } from '../../EmptyState';
+import { IconTile } from '../../IconTile';
+import { ListCard } from '../../ListCard';
+import { SectionHeader } from '../../SectionHeader';
+import { FoodOptionRow } from './FoodOptionRow';
+import { ManualEntryCard } from './ManualEntryCard';
+import { TypedItems } from './TypedItems';
+import { useFoodTextResult } from './useFoodTextResult';
+
+interface Props {
+  text: string;
+  /** Takes one search result as it is. */
+  onAdd: (item: MealItem) => unknown;
+  /** Takes items into the meal form. */
+  onReview: (items: CandidateItem[]) => void;
+  /** With it, a typed list or number can be logged without a review. */
+  onLog?: (items: MealItem[]) => Promise<void>;
+}
+
+export function FoodTextResults({ text, onAdd, onReview, onLog }: Props) {
+  const { t } = useTranslation();
+  const result = useFoodTextResult(text);
+
+  if (result === null) {
+    return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+  }
+  if (result.kind !== 'search') {
+    const items = result.kind === 'list' ? result.items : [{ ...EMPTY_ITEM, kcal: result.kcal }];
+    const namedItems = items.map(item => ({
+      ...item,
+      name: item.name || t('food.defaultItemName'),
+    }));
+    return <TypedItems items={namedItems} onReview={onReview} onLog={onLog} />;
+  }
+
+  const enterManually = () => onReview([createUnmatchedItem(result.query, result.amount)]);
+  if (result.foods.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          illustration={<IconTile icon={SearchX} color="food" size={48} />}
+          title={t('food.search.noResultsTitle')}
+          message={t('food.search.noResultsMessage')}
+        >
+          <Button label={t('food.enterManually')} isCompact onPress={enterManually} />
+        </EmptyState>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <SectionHeader title={t('food.search.results')} detail={t('food.search.source')} />
+      <ListCard>
+        {result.foods.map(food => {
+          const item = createFoodItem(food, result.amount);
+          return (
+            <FoodOptionRow
+              key={food.id}
+              item={item}
+              onPress={() => onReview([item])}
+              onToggle={() => (isValidItem(item) ? onAdd(item) : onReview([item]))}
+            />
+          );
+        })}
+      </ListCard>
+      <ManualEntryCard onPress={enterManually} />
+    </>
+  );
+}
