@@ -9,7 +9,10 @@ interface State {
   /** The user's answer to the permission dialog. */
   permissionAnswer: 'granted' | 'denied';
   launchTarget: NotificationTarget | null;
+  /** How late each scheduled notification arrives, as with Android's inexact alarms. */
+  deliveryDelayMs: number;
   scheduled: LocalNotification[];
+  /** `dueAtMs` is the time of the delivery. */
   delivered: LocalNotification[];
 }
 
@@ -27,6 +30,7 @@ export class FakeNotifier implements Notifier {
       permissionStatus: 'granted',
       permissionAnswer: 'granted',
       launchTarget: null,
+      deliveryDelayMs: 0,
       scheduled: [],
       delivered: [],
       ...state,
@@ -48,6 +52,10 @@ export class FakeNotifier implements Notifier {
     this.presses.emit(target);
   }
 
+  getMaxDeliveryDelayMs(): number {
+    return this.state.deliveryDelayMs;
+  }
+
   async getPermissionStatus(): Promise<PermissionStatus> {
     return this.state.permissionStatus;
   }
@@ -62,9 +70,13 @@ export class FakeNotifier implements Notifier {
   async scheduleNotification(notification: LocalNotification): Promise<void> {
     this.calls.push({ method: 'schedule', id: notification.id });
     this.removeScheduledNotification(notification.id);
-    const dueAtMs = Math.max(notification.dueAtMs, this.clock.getNowMs());
-    this.state.scheduled.push({ ...notification, dueAtMs });
-    this.state.scheduled.sort((first, second) => first.dueAtMs - second.dueAtMs);
+    const nowMs = this.clock.getNowMs();
+    if (notification.dueAtMs <= nowMs) {
+      this.state.delivered.push({ ...notification, dueAtMs: nowMs });
+    } else {
+      this.state.scheduled.push(notification);
+      this.state.scheduled.sort((first, second) => first.dueAtMs - second.dueAtMs);
+    }
   }
 
   async cancelNotification(id: string): Promise<void> {
@@ -89,8 +101,11 @@ export class FakeNotifier implements Notifier {
   }
 
   private deliverDueNotifications(): void {
-    const nowMs = this.clock.getNowMs();
-    this.state.delivered.push(...this.state.scheduled.filter(({ dueAtMs }) => dueAtMs <= nowMs));
-    this.state.scheduled = this.state.scheduled.filter(({ dueAtMs }) => dueAtMs > nowMs);
+    const { delivered, deliveryDelayMs, scheduled } = this.state;
+    const latestDueAtMs = this.clock.getNowMs() - deliveryDelayMs;
+    for (const notification of scheduled.filter(({ dueAtMs }) => dueAtMs <= latestDueAtMs)) {
+      delivered.push({ ...notification, dueAtMs: notification.dueAtMs + deliveryDelayMs });
+    }
+    this.state.scheduled = scheduled.filter(({ dueAtMs }) => dueAtMs > latestDueAtMs);
   }
 }

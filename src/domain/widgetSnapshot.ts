@@ -20,3 +20,13 @@ export interface WidgetSnapshot {
   /** After this date, widgets show no streak. */
   streakEndDate: LocalDate;
 }
+
+/** Returns what a widget shows on `today`. The Kotlin and Swift widgets apply the same rule. */
+export function resetExpiredCounts(snapshot: WidgetSnapshot, today: LocalDate): WidgetSnapshot {
+  return {
+    ...snapshot,
+    ...(today > snapshot.date && { stepCount: 0, eatenKcal: 0 }),
+    ...(today > snapshot.weekEndDate && { weekStepCount: 0 }),
+    ...(today > snapshot.streakEndDate && { streakDayCount: 0 }),
+  };
+}
