@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CoachSummary } from '../../../contract/coach';
+import { formatKcal, formatNumber, formatWeight } from '../../i18n/formatNumbers';
+import { colors, radius, spacing } from '../../theme';
+import { AppText } from '../AppText';
+
+interface Props {
+  summary: CoachSummary;
+}
+
+/** Every field of the summary apart from its days. */
+export function SummaryGoals({ summary }: Props) {
+  const { t } = useTranslation();
+  const formatOptionalWeight = (kg: number | null) =>
+    kg === null ? t('coach.summary.noData') : formatWeight(kg, summary.weightUnit);
+  const units = t('settings.units.summary', {
+    weightUnit: t(`units.${summary.weightUnit}`),
+    distanceUnit: t(`units.${summary.distanceUnit}`),
+  });
+
+  const fields = [
+    { name: 'stepGoal', value: formatNumber(summary.stepGoal) },
+    { name: 'kcalTarget', value: formatKcal(summary.kcalTarget) },
+    { name: 'targetWeight', value: formatOptionalWeight(summary.targetWeightKg) },
+    { name: 'weeklyTrend', value: formatOptionalWeight(summary.trendKgPerWeek) },
+    { name: 'units', value: units },
+    { name: 'isMinor', value: t(summary.isMinor ? 'coach.summary.yes' : 'coach.summary.no') },
+  ] as const;
+
+  return (
+    <View style={styles.grid}>
+      {fields.map(({ name, value }) => (
+        <View key={name} accessible style={styles.field}>
+          <AppText variant="footnote" color="textTertiary">
+            {t(`coach.summary.${name}`)}
+          </AppText>
+          <AppText variant="captionStrong">{value}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.surfaceVariant,
+  },
+  field: { width: '33.3%' },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { COACH_SUMMARY_DAY_COUNT } from '../../../contract/coach';
+import { useGetCoachSummaryQuery } from '../../store/endpoints/coachEndpoints';
+import { useToday } from '../../store/hooks';
+import { ConfirmationSheet } from '../ConfirmationSheet';
+import { QueryFallback } from '../QueryFallback';
+import { SummaryGoals } from './SummaryGoals';
+import { SummaryTable } from './SummaryTable';
+
+interface Props {
+  hasConsent: boolean;
+  onChangeConsent: (hasConsent: boolean) => Promise<void>;
+  onClose: () => void;
+}
+
+export function SummarySheet({ hasConsent, onChangeConsent, onClose }: Props) {
+  const { t } = useTranslation();
+  const summaryQuery = useGetCoachSummaryQuery(useToday());
+
+  return (
+    <ConfirmationSheet
+      title={t('coach.consent.sheetTitle', { dayCount: COACH_SUMMARY_DAY_COUNT })}
+      message={t(hasConsent ? 'coach.consent.onMessage' : 'coach.consent.offMessage')}
+      confirmLabel={t(hasConsent ? 'coach.consent.stop' : 'coach.consent.share')}
+      cancelLabel={t(hasConsent ? 'common.done' : 'coach.consent.notNow')}
+      isDestructive={hasConsent}
+      onConfirm={() => onChangeConsent(!hasConsent)}
+      onCancel={onClose}
+    >
+      {summaryQuery.data ? (
+        <>
+          <SummaryGoals summary={summaryQuery.data} />
+          <SummaryTable summary={summaryQuery.data} />
+        </>
+      ) : (
+        <QueryFallback query={summaryQuery} />
+      )}
+    </ConfirmationSheet>
+  );
+}

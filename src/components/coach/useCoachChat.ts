@@ -1,0 +1,49 @@
+import { useMemo } from 'react';
+import { v4 as createUuid } from 'uuid';
+import {
+  coachServerApi,
+  useListCoachMessagesInfiniteQuery,
+  useRequestCoachReplyMutation,
+  useSaveCoachQuestionMutation,
+} from '../../store/endpoints/coachEndpoints';
+import { useAppDispatch } from '../../store/hooks';
+
+const { requestCoachReply } = coachServerApi.endpoints;
+
+export function useCoachChat() {
+  const dispatch = useAppDispatch();
+  const messagesQuery = useListCoachMessagesInfiniteQuery();
+  const messages = useMemo(() => messagesQuery.data?.pages.flat(), [messagesQuery.data]);
+  const unansweredQuestionId = messages?.[0]?.role === 'user' ? messages[0].id : undefined;
+  const [saveQuestion, saveState] = useSaveCoachQuestionMutation();
+  // Keyed by the question, so that the request's state survives leaving the screen.
+  const [, replyState] = useRequestCoachReplyMutation({ fixedCacheKey: unansweredQuestionId });
+
+  function requestReply(questionId: string) {
+    dispatch(requestCoachReply.initiate(questionId, { fixedCacheKey: questionId }));
+  }
+
+  /** Returns whether the question was stored. */
+  async function askQuestion(text: string): Promise<boolean> {
+    const id = createUuid();
+    const { error } = await saveQuestion({ id, text });
+    if (!error) {
+      requestReply(id);
+    }
+    return !error;
+  }
+
+  return {
+    messagesQuery,
+    /** Newest first. */
+    messages,
+    unansweredQuestionId,
+    // After a success, the question counts as unanswered until the messages are read again.
+    isWaiting: replyState.isLoading || replyState.isSuccess,
+    replyError: replyState.error,
+    isSaving: saveState.isLoading || messagesQuery.isFetching,
+    hasSaveFailed: saveState.isError,
+    askQuestion,
+    requestReply,
+  };
+}
