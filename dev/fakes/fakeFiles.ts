@@ -98,6 +98,10 @@ export class FakeDocumentPicker implements DocumentPicker {
 
   constructor(private readonly files: FakeFileStorage) {}
 
+  selectTextFile(name: string, text: string): void {
+    this.selectedDocument = { name, bytes: strToU8(text) };
+  }
+
   async pickDocument(_type: 'zip' | 'csv'): Promise<PickedDocument | null> {
     if (this.selectedDocument === null) {
       return null;

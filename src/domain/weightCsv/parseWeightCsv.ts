@@ -1,11 +1,11 @@
 import type { LocalDate } from '../dates';
 import { convertToKg, type WeightUnit } from '../units';
-import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../weight';
+import { type DatedWeight, MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../weight';
 import type { DateOrder } from './csvFormats';
 import { inferDateOrder, selectDate } from './inferDateOrder';
 import { parseReadings, type Reading } from './parseReadings';
 import { readWeightTable } from './readWeightTable';
-import type { CsvWeight, SkippedRow, WeightCsvFailure, WeightCsvResult } from './weightCsvResult';
+import type { SkippedRow, WeightCsvFailure, WeightCsvResult } from './weightCsvResult';
 
 /** Both limits fit ten years of a smart scale's wide rows at five readings a day. */
 export const MAX_WEIGHT_CSV_LENGTH = 5_000_000;
@@ -20,7 +20,7 @@ export interface WeightCsvOptions {
   today?: LocalDate;
 }
 
-type TimedWeight = CsvWeight & { timestampMs: number };
+type TimedWeight = DatedWeight & { timestampMs: number };
 
 /** Reads the weights that another tracker or a spreadsheet saved as CSV. */
 export function parseWeightCsv(text: string, options: WeightCsvOptions = {}): WeightCsvResult {
@@ -98,7 +98,7 @@ function convertReading(
 }
 
 /** Between readings without a time, the direction of the file tells which is the later one. */
-function selectLatestPerDate(weights: TimedWeight[]): CsvWeight[] {
+function selectLatestPerDate(weights: TimedWeight[]): DatedWeight[] {
   const isNewestFirst = (weights[0]?.date ?? '') > (weights.at(-1)?.date ?? '');
   const latestByDate = new Map<LocalDate, TimedWeight>();
   for (const weight of isNewestFirst ? [...weights].reverse() : weights) {

@@ -1,10 +1,6 @@
 import type { LocalDate } from '../dates';
+import type { DatedWeight } from '../weight';
 import type { DateOrder } from './csvFormats';
-
-export interface CsvWeight {
-  date: LocalDate;
-  kg: number;
-}
 
 /** Text from the file, for a message to quote. */
 interface CsvExcerpt {
@@ -54,7 +50,7 @@ export interface DateOrderQuestion {
 
 export type WeightCsvResult =
   /** `entries` has one weight for each date, oldest first. */
-  | { status: 'parsed'; entries: CsvWeight[]; skippedRows: SkippedRow[] }
+  | { status: 'parsed'; entries: DatedWeight[]; skippedRows: SkippedRow[] }
   | { status: 'needsOption'; option: 'unit'; example: CsvExcerpt }
   | DateOrderQuestion
   | WeightCsvFailure;

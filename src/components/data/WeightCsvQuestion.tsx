@@ -1,0 +1,53 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Weight from 'lucide-react-native/icons/weight';
+import { useTranslation } from 'react-i18next';
+import type { WeightCsvOptions } from '../../domain/weightCsv/parseWeightCsv';
+import type { WeightCsvResult } from '../../domain/weightCsv/weightCsvResult';
+import { formatDate } from '../../i18n/formatDates';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+import { SectionFootnote } from '../SectionFootnote';
+import { IntroCard } from './IntroCard';
+
+const WEIGHT_UNITS = ['kg', 'lb'] as const;
+
+interface Props {
+  question: Extract<WeightCsvResult, { status: 'needsOption' }>;
+  onAnswer: (answer: WeightCsvOptions) => void;
+}
+
+export function WeightCsvQuestion({ question, onAnswer }: Props) {
+  const { t } = useTranslation();
+  const { lineNumber, value } = question.example;
+
+  return (
+    <>
+      <IntroCard
+        icon={question.option === 'unit' ? Weight : CalendarDays}
+        color="weight"
+        title={t(`data.weights.${question.option}Question`)}
+        message={t(`data.weights.${question.option}Message`, { lineNumber, value })}
+      />
+      <ListCard>
+        {question.option === 'unit'
+          ? WEIGHT_UNITS.map(unit => (
+              <ListRow
+                key={unit}
+                title={t(`settings.units.${unit}`)}
+                value={t('units.quantity', { value, unit: t(`units.${unit}`) })}
+                onPress={() => onAnswer({ unit })}
+              />
+            ))
+          : question.choices.map(({ dateOrder, date }) => (
+              <ListRow
+                key={dateOrder}
+                title={t(`data.weights.dateOrders.${dateOrder}`)}
+                value={formatDate(date, 'monthDayYear')}
+                onPress={() => onAnswer({ dateOrder })}
+              />
+            ))}
+      </ListCard>
+      <SectionFootnote text={t('data.weights.questionNote')} />
+    </>
+  );
+}

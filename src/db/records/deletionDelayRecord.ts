@@ -1,0 +1,4 @@
+import { defineRecord } from './defineRecord';
+
+/** True from a failed attempt to delete the server account until an attempt succeeds. */
+export const deletionDelayRecord = defineRecord('deletionDelay', false);

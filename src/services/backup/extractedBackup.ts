@@ -1,0 +1,68 @@
+import {
+  type Backup,
+  BACKUP_FILE_NAME,
+  getPhotoPaths,
+  MAX_ARCHIVE_BYTES,
+  MAX_BACKUP_JSON_BYTES,
+} from '../../domain/backup/backup';
+import { BackupError } from '../../domain/backup/backupError';
+import { parseBackup } from '../../domain/backup/parseBackup';
+import { PHOTO_DIRECTORY } from '../../domain/meals';
+import type { Dependencies } from '../../platform/dependencies';
+import type { FileStorage, PickedDocument } from '../../platform/files';
+import { detachMissingPhotos } from './detachMissingPhotos';
+import { IMPORT_DIRECTORY } from './transferFiles';
+
+/** Holds the picked archive's files from its preview until its import. */
+export const EXTRACTED_DIRECTORY = `${IMPORT_DIRECTORY}/content`;
+const ZIP_PATH = `${IMPORT_DIRECTORY}/backup.zip`;
+
+export async function extractBackup(
+  { archiver, documentPicker, files }: Dependencies,
+  document: PickedDocument,
+): Promise<void> {
+  checkArchiveSize(document.sizeBytes);
+  await documentPicker.copyDocument(document, ZIP_PATH);
+  checkArchiveSize(await archiver.getUncompressedSizeBytes(ZIP_PATH).catch(throwUnreadableZip));
+  await archiver.extractZip(ZIP_PATH, EXTRACTED_DIRECTORY).catch(throwUnreadableZip);
+  await files.deletePath(ZIP_PATH);
+}
+
+export async function readExtractedBackup(
+  files: FileStorage,
+): Promise<Backup & { missingPhotoCount: number }> {
+  const extractedFiles = await files.listFiles(EXTRACTED_DIRECTORY);
+  const jsonFile = extractedFiles.find(file => file.name === BACKUP_FILE_NAME);
+  if (!jsonFile) {
+    throw new BackupError('foreignFile', `The archive has no ${BACKUP_FILE_NAME}`);
+  }
+  if (jsonFile.sizeBytes > MAX_BACKUP_JSON_BYTES) {
+    throw new BackupError(
+      'recordsTooLarge',
+      `sizeBytes must be at most ${MAX_BACKUP_JSON_BYTES}, got ${jsonFile.sizeBytes}`,
+    );
+  }
+
+  const text = await files.readFile(`${EXTRACTED_DIRECTORY}/${BACKUP_FILE_NAME}`, 'utf8');
+  const { records, ...backup } = await parseBackup(text);
+  const photoDirectory = `${EXTRACTED_DIRECTORY}/${PHOTO_DIRECTORY}`;
+  const meals = await detachMissingPhotos(files, records.meals, photoDirectory);
+  return {
+    ...backup,
+    records: { ...records, meals },
+    missingPhotoCount: getPhotoPaths(records.meals).length - getPhotoPaths(meals).length,
+  };
+}
+
+function checkArchiveSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_ARCHIVE_BYTES) {
+    throw new BackupError(
+      'archiveTooLarge',
+      `sizeBytes must be at most ${MAX_ARCHIVE_BYTES}, got ${sizeBytes}`,
+    );
+  }
+}
+
+function throwUnreadableZip(error: unknown): never {
+  throw new BackupError('unreadableZip', `Failed to read the archive at ${ZIP_PATH}: ${error}`);
+}

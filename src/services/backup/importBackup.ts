@@ -1,0 +1,44 @@
+import { omitStoredRecords, writeAllRecords } from '../../db/allRecords';
+import { type BackupRecords, getPhotoPaths } from '../../domain/backup/backup';
+import type { Profile } from '../../domain/profile';
+import type { Dependencies } from '../../platform/dependencies';
+import { updateProfile } from '../profile';
+import { restoreSettings } from './backupSettings';
+import { EXTRACTED_DIRECTORY, readExtractedBackup } from './extractedBackup';
+import { TRANSFER_LOCK } from './transferFiles';
+
+/**
+ * Merges the backup that `pickBackup` extracted, and returns the resulting profile. Idempotent, so
+ * an interrupted import is finished by importing again.
+ */
+export function importBackup(
+  dependencies: Dependencies,
+  { shouldRestoreSettings }: { shouldRestoreSettings: boolean },
+): Promise<Profile> {
+  const { files, locks } = dependencies;
+  return locks.runExclusive(TRANSFER_LOCK, async () => {
+    const { records, settings } = await readExtractedBackup(files);
+    // The lock keeps the copied photos from being deleted as orphans before their meals commit.
+    await locks.runExclusive('photos', () => mergeRecords(dependencies, records));
+    // An empty update gives today this phone's step goal instead of the backup's.
+    return shouldRestoreSettings
+      ? restoreSettings(dependencies, settings)
+      : updateProfile(dependencies, {});
+  });
+}
+
+async function mergeRecords(
+  { clock, database, files }: Dependencies,
+  records: BackupRecords,
+): Promise<void> {
+  // Photos can take minutes to copy, and a transaction would block every screen meanwhile.
+  const { meals } = await omitStoredRecords(database, records);
+  for (const photoPath of getPhotoPaths(meals)) {
+    await files.copyFile(`${EXTRACTED_DIRECTORY}/${photoPath}`, photoPath);
+  }
+
+  await database.runInTransaction(async transaction => {
+    const newRecords = await omitStoredRecords(transaction, { ...records, meals });
+    await writeAllRecords(transaction, newRecords, clock.getNowMs());
+  });
+}
