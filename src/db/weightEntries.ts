@@ -1,6 +1,11 @@
-import type { DateRange } from '../domain/dates';
+import type { DateRange, LocalDate } from '../domain/dates';
 import type { WeightEntry } from '../domain/weight';
 import type { SqlExecutor } from '../platform/database';
+
+export interface ListedWeightEntry extends WeightEntry {
+  /** Null for the first entry ever. */
+  previousKg: number | null;
+}
 
 export function listWeightEntries(
   executor: SqlExecutor,
@@ -26,6 +31,48 @@ export function listWeightEntriesAround(
   );
 }
 
+/** Returns up to `limit` entries, newest first. With a null `beforeDate`, the latest ones. */
+export function listWeightEntriesBefore(
+  executor: SqlExecutor,
+  beforeDate: LocalDate | null,
+  limit: number,
+): Promise<ListedWeightEntry[]> {
+  return executor.execute<ListedWeightEntry>(
+    `SELECT id, date, kg,
+       (SELECT kg FROM weight_entries WHERE date < entry.date ORDER BY date DESC LIMIT 1)
+         AS previousKg
+     FROM weight_entries AS entry
+     WHERE date < coalesce(?, '9999-12-31') ORDER BY date DESC LIMIT ?`,
+    [beforeDate, limit],
+  );
+}
+
+/**
+ * Returns the latest entry at each of `sampleCount` evenly spaced dates, from the first entry to
+ * the last. Each is one index lookup, so the time does not grow with the number of entries.
+ */
+export function sampleWeightEntries(
+  executor: SqlExecutor,
+  sampleCount: number,
+): Promise<WeightEntry[]> {
+  return executor.execute<WeightEntry>(
+    `WITH RECURSIVE
+       bounds (first_day, last_day) AS (
+         SELECT julianday((SELECT min(date) FROM weight_entries)),
+                julianday((SELECT max(date) FROM weight_entries))),
+       samples (sample_index) AS (
+         SELECT 0 UNION ALL SELECT sample_index + 1 FROM samples WHERE sample_index < ?1),
+       sample_dates (sample_date) AS (
+         SELECT date(first_day + round((last_day - first_day) * sample_index / ?1))
+         FROM bounds, samples)
+     SELECT id, date, kg FROM weight_entries
+     WHERE date IN (
+       SELECT (SELECT max(date) FROM weight_entries WHERE date <= sample_date) FROM sample_dates)
+     ORDER BY date`,
+    [sampleCount - 1],
+  );
+}
+
 /** An entry replaces the stored entries that have its id or its date. */
 export async function upsertWeightEntries(
   executor: SqlExecutor,
@@ -36,4 +83,8 @@ export async function upsertWeightEntries(
      SELECT value ->> 'id', value ->> 'date', value ->> 'kg' FROM json_each(?)`,
     [JSON.stringify(entries)],
   );
+}
+
+export async function deleteWeightEntry(executor: SqlExecutor, id: string): Promise<void> {
+  await executor.execute('DELETE FROM weight_entries WHERE id = ?', [id]);
 }

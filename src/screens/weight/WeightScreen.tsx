@@ -1,6 +1,66 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { LogWeightSheet } from '../../components/weight/LogWeightSheet';
+import { useDeleteWeightEntry } from '../../components/weight/useDeleteWeightEntry';
+import { WeightChartSection } from '../../components/weight/WeightChartSection';
+import { WeightEmptyCard } from '../../components/weight/WeightEmptyCard';
+import { WeightEntryList } from '../../components/weight/WeightEntryList';
+import { WeightTargetCard } from '../../components/weight/WeightTargetCard';
+import { WeightTargetSheet } from '../../components/weight/WeightTargetSheet';
+import type { WeightEntry } from '../../domain/weight';
+import type { ScreenProps } from '../../navigation/routes';
+import { useListRecentWeightsQuery } from '../../store/endpoints/weightEndpoints';
 
-export function WeightScreen() {
-  return <Screen header={<ScreenHeader title="Weight" />}>{null}</Screen>;
+type Sheet = { type: 'log' } | { type: 'edit'; entry: WeightEntry } | { type: 'target' };
+
+export function WeightScreen({ navigation, route }: ScreenProps<'Weight'>) {
+  const { t } = useTranslation();
+  const deleteEntry = useDeleteWeightEntry();
+  const recentQuery = useListRecentWeightsQuery();
+  const [sheet, setSheet] = useState<Sheet | null>(null);
+
+  const latestKg = recentQuery.data?.at(-1)?.kg ?? null;
+  const isLogSheetRequested = route.params?.isLogSheetOpen ?? false;
+  const closeSheet = () => setSheet(null);
+
+  useEffect(() => {
+    if (isLogSheetRequested) {
+      // An open sheet may hold typed text, so it stays.
+      setSheet(openSheet => openSheet ?? { type: 'log' });
+      navigation.setParams({ isLogSheetOpen: false });
+    }
+  }, [isLogSheetRequested, navigation]);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title={t('weight.title')} />}
+      footer={<Button label={t('weight.logWeight')} onPress={() => setSheet({ type: 'log' })} />}
+    >
+      {recentQuery.data ? (
+        <WeightEntryList onEdit={entry => setSheet({ type: 'edit', entry })} onDelete={deleteEntry}>
+          {latestKg === null ? <WeightEmptyCard /> : <WeightChartSection />}
+          <WeightTargetCard latestKg={latestKg} onPress={() => setSheet({ type: 'target' })} />
+        </WeightEntryList>
+      ) : (
+        <QueryFallback query={recentQuery} />
+      )}
+      {sheet?.type === 'log' && <LogWeightSheet onClose={closeSheet} />}
+      {sheet?.type === 'edit' && (
+        <LogWeightSheet
+          entry={sheet.entry}
+          onDelete={() => {
+            closeSheet();
+            deleteEntry(sheet.entry);
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'target' && <WeightTargetSheet latestKg={latestKg} onClose={closeSheet} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+import { pressButton } from './phone';
+
+export function openWeight(page: Page) {
+  return pressButton(page, /^Weight/);
+}
+
+export function selectWeightPeriod(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function logWeight(page: Page, weight: string, date?: string) {
+  await pressButton(page, 'Log weight');
+  await page.getByLabel('Your weight').fill(weight);
+  if (date !== undefined) {
+    await pressButton(page, /^Date/);
+    await page.getByLabel('Picked date').fill(date);
+    await pressButton(page, 'Done');
+  }
+  await pressButton(page, 'Save');
+}

@@ -1,0 +1,25 @@
+import Weight from 'lucide-react-native/icons/weight';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { IconTile } from '../IconTile';
+
+export function WeightEmptyCard() {
+  const { t } = useTranslation();
+
+  return (
+    <Card tint="weight" isLarge style={styles.card}>
+      <EmptyState
+        illustration={<IconTile icon={Weight} color="weight" size={64} />}
+        title={t('weight.emptyTitle')}
+        message={t('weight.emptyMessage')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xxl },
+});

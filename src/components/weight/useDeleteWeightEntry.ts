@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import type { WeightEntry } from '../../domain/weight';
+import { useToast } from '../../hooks/useToast';
+import { formatWeight } from '../../i18n/formatNumbers';
+import {
+  useRemoveWeightEntryMutation,
+  useSaveWeightEntryMutation,
+} from '../../store/endpoints/weightEndpoints';
+import { useProfile } from '../../store/hooks';
+
+/** Returns a function that deletes an entry, and reports the result in a toast with Undo. */
+export function useDeleteWeightEntry(): (entry: WeightEntry) => Promise<void> {
+  const { t } = useTranslation();
+  const { weightUnit } = useProfile();
+  const showToast = useToast();
+  const [removeEntry] = useRemoveWeightEntryMutation();
+  const [saveEntry] = useSaveWeightEntryMutation();
+
+  async function restoreEntry(entry: WeightEntry) {
+    const { data: conflictingEntry, error } = await saveEntry({ entry });
+    if (error) {
+      showToast({
+        message: t('common.saveFailed'),
+        action: { label: t('common.retry'), onPress: () => restoreEntry(entry) },
+      });
+    } else if (conflictingEntry) {
+      showToast({ message: t('weight.deletion.dateTaken') });
+    }
+  }
+
+  return async entry => {
+    const { error } = await removeEntry(entry.id);
+    if (error) {
+      showToast({ message: t('weight.deletion.failed') });
+      return;
+    }
+    showToast({
+      message: t('weight.deletion.done', { weight: formatWeight(entry.kg, weightUnit) }),
+      action: { label: t('common.undo'), onPress: () => restoreEntry(entry) },
+    });
+  };
+}
