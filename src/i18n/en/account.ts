@@ -1,1 +1,62 @@
-export const account = {} as const;
+export const account = {
+  title: 'Account',
+  signedOut: 'Not signed in',
+  signedOutMessage:
+    'You need an account only for step challenges with friends. Everything else works without one.',
+  openChallenges: 'Open Challenges',
+  sessionExpired: 'You were signed out. Sign in again to get back to your challenges.',
+  storedData:
+    'Your account holds your email address, display name and daily step totals for your challenges. Everything else stays on this phone.',
+  email: {
+    title: 'Walk with friends',
+    message: 'Sign in to start a step challenge or join one. No password needed.',
+    inviteTitle: "You're invited",
+    inviteMessage: 'Sign in to see the step challenge and join it. No password needed.',
+    label: 'Email',
+    placeholder: 'you@example.com',
+    invalid: 'Enter an email address, like you@example.com.',
+    privacy: 'Friends see only your display name and daily step totals, never your email address.',
+    privacyLink: 'Privacy statement',
+    submit: 'Email me a code',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a {{length}}-digit code to {{email}}. It works for {{lifetimeMin}} minutes.',
+    label: 'Code',
+    incomplete: 'Enter the {{length}} digits from the email.',
+    refused: 'That code is wrong or has expired. Check it, or send a new one.',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. Earlier codes no longer work.',
+    changeEmail: 'Change email',
+  },
+  name: {
+    title: 'What should friends call you?',
+    message: 'This name appears on leaderboards. You can change it in Settings.',
+    label: 'Display name',
+    editTitle: 'Change your name',
+    editMessage: 'Friends see it on every leaderboard.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      "You stay in your challenges, but your steps aren't added to them until you sign in again.",
+    confirm: 'Yes, sign out',
+    done: 'Signed out',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      "This removes your account and takes you out of every challenge. It can't be undone. The steps, meals and weights on this phone stay.",
+    confirm: 'Delete my account',
+    done: 'Account deleted',
+    sessionExpired: "Your account wasn't deleted. Sign in again to delete it.",
+  },
+  errors: {
+    unreachable: "Couldn't reach Stepmint. Check your connection and try again.",
+    rateLimited: 'Too many tries for now. Please try again later.',
+    unexpected: "That didn't work. Please try again in a moment.",
+  },
+} as const;

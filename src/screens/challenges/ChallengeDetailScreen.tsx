@@ -1,6 +1,11 @@
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { SignInGate } from '../../components/account/SignInGate';
+import { ChallengeDetail } from '../../components/challenges/ChallengeDetail';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ChallengeDetailScreen() {
-  return <Screen header={<ScreenHeader title="ChallengeDetail" />}>{null}</Screen>;
+export function ChallengeDetailScreen({ route }: ScreenProps<'ChallengeDetail'>) {
+  return (
+    <SignInGate>
+      <ChallengeDetail challengeId={route.params.challengeId} />
+    </SignInGate>
+  );
 }

@@ -1,6 +1,10 @@
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { SignInGate } from '../../components/account/SignInGate';
+import { ChallengeOverview } from '../../components/challenges/ChallengeOverview';
 
 export function ChallengesScreen() {
-  return <Screen header={<ScreenHeader title="Challenges" />}>{null}</Screen>;
+  return (
+    <SignInGate>
+      <ChallengeOverview />
+    </SignInGate>
+  );
 }

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { TextField } from '../TextField';
+import { RequestErrorNotice } from './RequestErrorNotice';
+import { useDisplayNameForm } from './useDisplayNameForm';
+
+interface Props {
+  displayName: string;
+  onClose: () => void;
+}
+
+export function DisplayNameSheet({ displayName, onClose }: Props) {
+  const { t } = useTranslation();
+  const form = useDisplayNameForm(displayName, onClose);
+
+  return (
+    <BottomSheet
+      title={t('account.name.editTitle')}
+      message={t('account.name.editMessage')}
+      onClose={onClose}
+    >
+      <TextField {...form.fieldProps} />
+      <RequestErrorNotice error={form.requestError} />
+      <Button label={t('common.save')} isBusy={form.isSaving} onPress={form.saveName} />
+    </BottomSheet>
+  );
+}
