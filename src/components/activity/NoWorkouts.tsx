@@ -36,6 +36,6 @@ export function NoWorkouts({ onAddWorkout }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xxl },
+  card: { flexGrow: 1 },
   icons: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -25,12 +25,17 @@ export function WeekSummaryCard({ week: { range, workouts } }: Props) {
   const { distanceUnit } = useProfile();
   const { durationMin, distanceKm, kcal } = calculateWorkoutTotals(workouts);
 
-  const bars = listDates(range).map(date => ({
-    title: formatDate(date, 'shortWeekdayMonthDay'),
-    value: calculateWorkoutTotals(workouts.filter(workout => workout.date === date)).durationMin,
-    axisLabel: formatDate(date, 'shortWeekday'),
-    isLabelHighlighted: date === today,
-  }));
+  const bars = listDates(range).map(date => {
+    const dayTotals = calculateWorkoutTotals(workouts.filter(workout => workout.date === date));
+    const isRestDay = dayTotals.durationMin === 0;
+    return {
+      title: formatDate(date, 'shortWeekdayMonthDay'),
+      value: isRestDay && date > today ? null : dayTotals.durationMin,
+      axisLabel: formatDate(date, 'shortWeekday'),
+      isLabelHighlighted: date === today,
+      isDimmed: isRestDay,
+    };
+  });
 
   function formatTick(minuteCount: number): string {
     const hourCount = minuteCount / MINUTES_PER_HOUR;

@@ -21,15 +21,22 @@ export function WorkoutRow({ workout: { id, date, type, durationMin, distanceKm,
   const navigation = useNavigation();
   const today = useToday();
   const { distanceUnit, weekStartDay } = useProfile();
-  const isEarlierThisWeek =
-    date >= getWeekRange(today, weekStartDay).startDate && date < shiftDate(today, -1);
+
+  // The week's header gives the year.
+  function formatDay(): string {
+    if (date >= shiftDate(today, -1)) {
+      return formatRelativeDate(date, today);
+    }
+    const isThisWeek = date >= getWeekRange(today, weekStartDay).startDate;
+    return formatDate(date, isThisWeek ? 'shortWeekday' : 'monthDay');
+  }
 
   return (
     <ListRow
       leading={<IconTile {...WORKOUT_ICONS[type]} />}
       title={t(`activity.types.${type}`)}
       subtitle={joinDetails([
-        isEarlierThisWeek ? formatDate(date, 'shortWeekday') : formatRelativeDate(date, today),
+        formatDay(),
         formatMinutes(durationMin),
         distanceKm === null ? null : formatDistance(distanceKm, distanceUnit),
       ])}

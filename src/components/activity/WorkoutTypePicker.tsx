@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WORKOUT_TYPES, type WorkoutType } from '../../../contract/analysis';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors, radius, spacing } from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
@@ -13,6 +14,7 @@ interface Props {
 
 export function WorkoutTypePicker({ value, onChange }: Props) {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <View role="radiogroup" aria-label={t('activity.form.type')} style={styles.row}>
@@ -25,7 +27,11 @@ export function WorkoutTypePicker({ value, onChange }: Props) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(type)}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[
+              styles.option,
+              !isNarrowScreen && styles.equalWidth,
+              isSelected && styles.selectedOption,
+            ]}
           >
             <Icon size={22} color={isSelected ? colors.onPrimary : colors.textSecondary} />
             <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : 'textPrimary'}>
@@ -52,5 +58,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  equalWidth: { flexBasis: 0 },
   selectedOption: { backgroundColor: colors.primary },
 });

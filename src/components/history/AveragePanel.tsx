@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { AVERAGE_DAY_COUNT, type MetricInsights } from '../../services/history/getMetricInsights';
-import { AppText } from '../AppText';
-import { Metric } from '../Metric';
 import { InsightPanel } from './InsightPanel';
+import { InsightValue } from './InsightValue';
 
 interface Props {
   query: { data?: MetricInsights; isError: boolean };
@@ -21,12 +20,10 @@ export function AveragePanel({ query }: Props) {
       requirement={t('history.insights.noAverage')}
     >
       {insights && insights.dailyAverage !== null && (
-        <>
-          <Metric value={formatNumber(insights.dailyAverage)} />
-          <AppText variant="caption" color="textSecondary">
-            {t(`history.insights.averageUnits.${insights.metric}`)}
-          </AppText>
-        </>
+        <InsightValue
+          value={formatNumber(insights.dailyAverage)}
+          caption={t(`history.insights.averageUnits.${insights.metric}`)}
+        />
       )}
     </InsightPanel>
   );

@@ -4,9 +4,8 @@ import { formatDateRange } from '../../i18n/formatDates';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { useGetBestStreakQuery } from '../../store/endpoints/historyEndpoints';
 import { useToday } from '../../store/hooks';
-import { AppText } from '../AppText';
-import { Metric } from '../Metric';
 import { InsightPanel } from './InsightPanel';
+import { InsightValue } from './InsightValue';
 
 export function BestStreakPanel() {
   const { t } = useTranslation();
@@ -23,15 +22,11 @@ export function BestStreakPanel() {
       requirement={t('history.insights.noStreak')}
     >
       {streak && (
-        <>
-          <Metric
-            value={formatNumber(streak.dayCount)}
-            unit={t('history.insights.dayUnit', { count: streak.dayCount })}
-          />
-          <AppText variant="caption" color="textSecondary">
-            {formatDateRange(streak, today)}
-          </AppText>
-        </>
+        <InsightValue
+          value={formatNumber(streak.dayCount)}
+          unit={t('history.insights.dayUnit', { count: streak.dayCount })}
+          caption={formatDateRange(streak, today)}
+        />
       )}
     </InsightPanel>
   );

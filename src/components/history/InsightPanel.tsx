@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '../../theme';
+import { type ColorName, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Metric } from '../Metric';
+import { InsightValue } from './InsightValue';
 
 interface Props {
   title: string;
@@ -27,17 +27,16 @@ export function InsightPanel({ title, tint, query, requirement, children, onPres
       </AppText>
       {children}
       {!children && isSettled && (
-        <>
-          <Metric value={t('history.insights.noValue')} color="textTertiary" />
-          <AppText variant="caption" color="textTertiary">
-            {query.isError ? t('common.loadFailedTitle') : requirement}
-          </AppText>
-        </>
+        <InsightValue
+          value={t('history.insights.noValue')}
+          color="textTertiary"
+          caption={query.isError ? t('common.loadFailedTitle') : requirement}
+        />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, minHeight: 97, gap: 2, paddingBottom: 10 },
+  panel: { flexGrow: 1, minHeight: 107, gap: spacing.xs, paddingBottom: spacing.md },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type LocalDate, shiftDate } from '../../domain/dates';
 import { getPeriodRange, sumValues } from '../../domain/history';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatMetricUnit, formatPeriod } from '../../i18n/formatHistory';
 import { formatNumber } from '../../i18n/formatNumbers';
 import type { PeriodHistory } from '../../services/history/getPeriodHistory';
@@ -26,6 +27,7 @@ export function PeriodCard({ history, onSelectDate }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const profile = useProfile();
+  const isNarrowScreen = useIsNarrowScreen();
   const { metric, period, range, days, changeFraction, firstDate } = history;
   const total = sumValues(days);
   const isCurrentPeriod = range.endDate >= today;
@@ -35,6 +37,10 @@ export function PeriodCard({ history, onSelectDate }: Props) {
     const { endDate } = getPeriodRange(period, adjacentDate, profile.weekStartDay);
     onSelectDate(endDate < today ? endDate : null);
   }
+
+  const changePill = changeFraction !== null && (
+    <ChangePill changeFraction={changeFraction} period={period} isCurrentPeriod={isCurrentPeriod} />
+  );
 
   return (
     <Card isLarge style={styles.card}>
@@ -51,17 +57,12 @@ export function PeriodCard({ history, onSelectDate }: Props) {
             unit={formatMetricUnit(metric, total)}
             variant="largeTitle"
           />
-          {changeFraction !== null && (
-            <ChangePill
-              changeFraction={changeFraction}
-              period={period}
-              isCurrentPeriod={isCurrentPeriod}
-            />
-          )}
+          {!isNarrowScreen && changePill}
         </View>
         <AppText variant="caption" color="textTertiary" style={styles.description}>
           {describePeriod(history, profile)}
         </AppText>
+        {isNarrowScreen && changePill && <View style={styles.pillRow}>{changePill}</View>}
         <PeriodChart history={history} />
         {!isCurrentPeriod && (
           <TextLink
@@ -84,5 +85,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  description: { marginTop: 2, marginBottom: spacing.xs },
+  pillRow: { flexDirection: 'row', marginTop: 2 },
+  description: { marginBottom: spacing.xs },
 });

@@ -9,7 +9,6 @@ import { COLOR_BY_METRIC } from './metricColors';
 import { createDailyBars, createHourlyBars } from './periodBars';
 
 const CHART_HEIGHT = 176;
-const TICK_UNIT = 50;
 
 interface Props {
   history: PeriodHistory;
@@ -45,7 +44,6 @@ export function PeriodChart({ history }: Props) {
       formatValue={value => formatMetricValue(metric, value)}
       color={COLOR_BY_METRIC[metric]}
       goal={period === 'day' || dailyGoal === null ? undefined : dailyGoal}
-      tickUnit={TICK_UNIT}
       height={CHART_HEIGHT}
     />
   );

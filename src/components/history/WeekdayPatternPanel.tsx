@@ -9,7 +9,7 @@ import {
 import { BarChart } from '../charts/BarChart';
 import { InsightPanel } from './InsightPanel';
 
-const CHART_HEIGHT = 58;
+const CHART_HEIGHT = 60;
 
 interface Props {
   query: { data?: MetricInsights; isError: boolean };

@@ -4,9 +4,8 @@ import { formatShortDate } from '../../i18n/formatDates';
 import { formatWeight, formatWeightValue } from '../../i18n/formatNumbers';
 import { useGetWeightForecastQuery } from '../../store/endpoints/weightEndpoints';
 import { useProfile, useToday } from '../../store/hooks';
-import { AppText } from '../AppText';
-import { Metric } from '../Metric';
 import { InsightPanel } from './InsightPanel';
+import { InsightValue } from './InsightValue';
 
 export function WeightTrendPanel() {
   const { t } = useTranslation();
@@ -33,21 +32,19 @@ export function WeightTrendPanel() {
       onPress={() => navigation.navigate('Weight')}
     >
       {forecast && forecast.kgPerWeek !== null && forecast.trendKg !== null && (
-        <>
-          <Metric
-            value={formatChange(forecast.kgPerWeek)}
-            unit={t('history.insights.perWeek', { unit: t(`units.${weightUnit}`) })}
-          />
-          <AppText variant="caption" color="textSecondary">
-            {forecast.targetDate === null
+        <InsightValue
+          value={formatChange(forecast.kgPerWeek)}
+          unit={t('history.insights.perWeek', { unit: t(`units.${weightUnit}`) })}
+          caption={
+            forecast.targetDate === null
               ? t('history.insights.trendWeight', {
                   weight: formatWeight(forecast.trendKg, weightUnit),
                 })
               : t('history.insights.targetDate', {
                   date: formatShortDate(forecast.targetDate, today),
-                })}
-          </AppText>
-        </>
+                })
+          }
+        />
       )}
     </InsightPanel>
   );

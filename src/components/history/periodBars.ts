@@ -6,7 +6,7 @@ import { formatDate, formatTime } from '../../i18n/formatDates';
 import type { PeriodHistory } from '../../services/history/getPeriodHistory';
 import type { Bar } from '../charts/BarChart';
 
-const HOURS_PER_LABEL = 6;
+const LABELLED_HOURS = [6, 12, 18];
 const MONTH_DAYS_PER_LABEL = 7;
 
 export function createHourlyBars(hourlyValues: number[], uses24HourClock: boolean): Bar[] {
@@ -17,7 +17,8 @@ export function createHourlyBars(hourlyValues: number[], uses24HourClock: boolea
     return {
       title: i18n.t('dates.range', { start, end }),
       value,
-      axisLabel: hour % HOURS_PER_LABEL === 0 ? axisLabel : undefined,
+      axisLabel: LABELLED_HOURS.includes(hour) ? axisLabel : undefined,
+      isDimmed: value === 0,
     };
   });
 }
