@@ -85,19 +85,22 @@ export function sumStepDeltas(deltas: StepDelta[], { startMs, endMs }: TimeRange
   );
 }
 
-/** Adds the detected steps that the counter, which lags, has not reported yet. */
+/**
+ * Adds the detected steps that the counter, which lags, has not reported yet. `range` needs an end,
+ * because a clock that was set back leaves samples with future dates.
+ */
 export function computeLiveStepCount(
   samples: CounterSample[],
   detectedSteps: SensorEventTime[],
-  startMs: number,
+  range: TimeRange,
 ): { stepCount: number; unreportedSteps: SensorEventTime[] } {
   const lastSample = acceptSamples(samples).pop()?.sample;
   const unreportedSteps = detectedSteps.filter(
     step =>
-      step.epochMs >= startMs &&
+      step.epochMs >= range.startMs &&
       (step.bootCount !== lastSample?.bootCount || step.elapsedMs > lastSample.elapsedMs),
   );
-  const reportedCount = sumStepDeltas(computeStepDeltas(samples), { startMs, endMs: Infinity });
+  const reportedCount = sumStepDeltas(computeStepDeltas(samples), range);
   return { stepCount: reportedCount + unreportedSteps.length, unreportedSteps };
 }
 

@@ -1,3 +1,4 @@
+import { getDayRange, toLocalDate, toTimeRange } from '../domain/dates';
 import {
   computeLiveStepCount,
   computeStepDeltas,
@@ -50,7 +51,8 @@ export function createAndroidStepSource({
     let isSubscribed = true;
 
     function reportCount(): void {
-      const liveCount = computeLiveStepCount(samples, unreportedSteps, startMs);
+      const { endMs } = toTimeRange(getDayRange(toLocalDate(clock.getNowMs())));
+      const liveCount = computeLiveStepCount(samples, unreportedSteps, { startMs, endMs });
       unreportedSteps = liveCount.unreportedSteps;
       maxStepCount = Math.max(maxStepCount, liveCount.stepCount);
       // An unchanged count is reported too: the app syncs on a report, and detected steps can be

@@ -37,6 +37,22 @@ describe('computeStepDeltas', () => {
     expect(countSteps([createSample(0, 0), createSample(60, 3900), afterReboot])).toBe(4150);
   });
 
+  it('counts from zero when the first reading after a reboot is a spike', () => {
+    const samples = [
+      createSample(0, 3900),
+      createSample(62, 2_147_483_647, { bootCount: 2, elapsedMs: MINUTE_MS }),
+      createSample(66, 250, { bootCount: 2, elapsedMs: 5 * MINUTE_MS }),
+    ];
+
+    expect(countSteps(samples)).toBe(250);
+  });
+
+  it('does not recount the counter hours after a false zero', () => {
+    const samples = [createSample(0, 2000), createSample(1, 0), createSample(600, 2040)];
+
+    expect(countSteps(samples)).toBe(40);
+  });
+
   it('does not recount a counter that survives a reboot', () => {
     const samples = [
       createSample(0, 0),

@@ -124,6 +124,12 @@ describe('live count', () => {
     expect(liveCounts).toEqual([0, 1, 2, 2]);
   });
 
+  it('leaves out steps that a wrong clock dated after today', async () => {
+    await logSample('2027-01-15T09:00:00', 1500);
+
+    expect(liveCounts).toEqual([0, 1, 2, 2]);
+  });
+
   it('turns live updates off after the last subscriber leaves', () => {
     unsubscribe();
 
