@@ -29,8 +29,9 @@ async function runDevelopmentServer(): Promise<void> {
     .get('/dev/mail', (_request, response) => response.json(mailer.sentMails))
     .use(createDevelopmentApp(databaseUrl, logger, mailer));
 
+  const host = process.env.HOST || '127.0.0.1';
   const port = Number(process.env.PORT || 3000);
-  const { url } = await startServer(app, { host: '127.0.0.1', port });
+  const { url } = await startServer(app, { host, port });
   console.log(`The API is running at ${url}. Sign-in codes appear here.`);
 }
 
