@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { parse } from '@bacons/xcode/json';
-import { getFileContent, type ProjectFiles } from './projectFiles';
+import { CPP_DIRECTORY, getFileContent, type ProjectFiles } from './projectFiles';
 
+const APP_TARGET = 'Stepmint';
 const PROJECT_PATH = 'Stepmint.xcodeproj/project.pbxproj';
 const ENTITLEMENTS_PATH = 'Stepmint/Stepmint.entitlements';
 /** A target compiles this directory, and the directory that has the target's name. */
@@ -51,7 +52,7 @@ function checkSources(files: ProjectFiles): string[] {
   const targets = listTargets(getFileContent(files, PROJECT_PATH));
 
   function isCompiled(filePath: string): boolean {
-    const [directory] = filePath.split('/');
+    const directory = filePath.startsWith(CPP_DIRECTORY) ? APP_TARGET : filePath.split('/')[0];
     const owners = targets.filter(
       ({ name }) => directory === name || directory === SHARED_DIRECTORY,
     );
@@ -59,7 +60,7 @@ function checkSources(files: ProjectFiles): string[] {
   }
 
   const uncompiledPaths = Object.keys(files).filter(
-    filePath => /\.(swift|mm?)$/.test(filePath) && !isCompiled(filePath),
+    filePath => /\.(cpp|mm?|swift)$/.test(filePath) && !isCompiled(filePath),
   );
   const deletedPaths = targets
     .flatMap(target => target.sourcePaths)

@@ -5,9 +5,13 @@ import path from 'node:path';
 /** File contents, keyed by path relative to a project's directory. */
 export type ProjectFiles = Record<string, string>;
 
+/** The C++ sources that both projects compile, relative to either project's directory. */
+export const CPP_DIRECTORY = '../src/native/cpp';
+
 /** Reads the files that Git does not ignore, which leaves out Pods and build output. */
 export function readProjectFiles(directory: string): ProjectFiles {
-  const gitArguments = ['ls-files', '--cached', '--others', '--exclude-standard', '-z'];
+  const gitOptions = ['--cached', '--others', '--exclude-standard', '-z'];
+  const gitArguments = ['ls-files', ...gitOptions, '.', CPP_DIRECTORY];
   const filePaths = execFileSync('git', gitArguments, { cwd: directory, encoding: 'utf8' })
     .split('\0')
     .filter(filePath => filePath !== '' && existsSync(path.join(directory, filePath)));

@@ -14,9 +14,14 @@ import type {
 } from '../platform/device';
 import { fileStorage } from './fileStorage';
 import { getAppLaunchModule } from './specs/NativeAppLaunch';
+import { getTimeZoneModule } from './specs/NativeTimeZone';
 
 export const clock: Clock = {
-  getNowMs: () => Date.now(),
+  getNowMs() {
+    // Every date check and sync reads the clock first, so each one sees a time-zone change.
+    getTimeZoneModule().resetCache();
+    return Date.now();
+  },
   setTimer(delayMs, callback) {
     const timerId = setTimeout(callback, delayMs);
     return () => clearTimeout(timerId);

@@ -8,16 +8,19 @@ it('accepts the iOS project', () => {
   expect(checkIosProject(readProjectFiles('ios'), SETTINGS)).toEqual([]);
 });
 
-it.each(['Stepmint/Modules/New.mm', 'StepmintWidgets/New.swift', 'Shared/New.swift', 'New.swift'])(
-  'reports %s when the Xcode project does not compile it',
-  filePath => {
-    const files = { ...readProjectFiles('ios'), [filePath]: '' };
+it.each([
+  'Stepmint/Modules/New.mm',
+  'StepmintWidgets/New.swift',
+  'Shared/New.swift',
+  'New.swift',
+  '../src/native/cpp/New.cpp',
+])('reports %s when the Xcode project does not compile it', filePath => {
+  const files = { ...readProjectFiles('ios'), [filePath]: '' };
 
-    expect(checkIosProject(files, SETTINGS)).toEqual([
-      `${filePath} is missing from its Xcode target`,
-    ]);
-  },
-);
+  expect(checkIosProject(files, SETTINGS)).toEqual([
+    `${filePath} is missing from its Xcode target`,
+  ]);
+});
 
 it('reports a deleted source file that the Xcode project still lists', () => {
   const files = readProjectFiles('ios');
