@@ -4,16 +4,19 @@ import path from 'node:path';
 
 export const PHONE_PLATFORMS = ['android', 'ios'] as const;
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+export const HOST_PLATFORM = `${process.platform}-${process.arch}`;
 
-const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
+const HERMESC_PATHS: Record<string, string> = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
 };
 
 interface ReleaseBundle {
   bundlePath: string;
-  bytecodePath: string;
+  /** Null on a host without a Hermes compiler. */
+  bytecodePath: string | null;
   /** The absolute path of each module in the bundle. */
   sourcePaths: string[];
 }
@@ -26,12 +29,22 @@ export function runReactNativeCli(cliArguments: string[]): void {
   });
 }
 
+function compileBytecode(bundlePath: string): string | null {
+  const hermescPath = HERMESC_PATHS[HOST_PLATFORM];
+  if (!hermescPath) {
+    return null;
+  }
+  const bytecodePath = `${bundlePath}.hbc`;
+  const compilerPath = path.join(PROJECT_ROOT, 'node_modules/hermes-compiler/hermesc', hermescPath);
+  execFileSync(compilerPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  return bytecodePath;
+}
+
 /** Writes the minified bundle, its source map and its Hermes bytecode to build/<platform>/. */
 export function buildReleaseBundle(platform: (typeof PHONE_PLATFORMS)[number]): ReleaseBundle {
   const outputDirectory = path.join(PROJECT_ROOT, 'build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${bundlePath}.hbc`;
   mkdirSync(outputDirectory, { recursive: true });
 
   runReactNativeCli([
@@ -45,12 +58,8 @@ export function buildReleaseBundle(platform: (typeof PHONE_PLATFORMS)[number]): 
     `--assets-dest=${outputDirectory}`,
   ]);
 
-  const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
-  const hermescArguments = ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath];
-  execFileSync(path.join(PROJECT_ROOT, hermescPath), hermescArguments);
-
   const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  return { bundlePath, bytecodePath, sourcePaths: sourceMap.sources };
+  return { bundlePath, bytecodePath: compileBytecode(bundlePath), sourcePaths: sourceMap.sources };
 }
 
 export function checkBundleSources(sourcePaths: string[]): string[] {
