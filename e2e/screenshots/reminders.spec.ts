@@ -14,12 +14,17 @@ async function openSetting(page: Page, name: RegExp, parameters: Record<string, 
   await pressButton(page, name);
 }
 
+async function captureWithText(page: Page, name: string, text: string | RegExp) {
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await captureState(page, name);
+}
+
 test('reminder settings', async ({ page }) => {
   await openSetting(page, /^Reminders/);
-  await captureState(page, 'reminders-default');
+  await captureWithText(page, 'reminders-default', /^Today, 19:4/);
 
   await page.getByRole('switch', { name: 'Inactivity nudges' }).click();
-  await captureState(page, 'reminders-off');
+  await captureWithText(page, 'reminders-off', 'None planned');
 });
 
 test('weekday nudges and a weigh-in time on a 12-hour clock', async ({ page }) => {
@@ -27,43 +32,39 @@ test('weekday nudges and a weigh-in time on a 12-hour clock', async ({ page }) =
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
   await page.getByRole('switch', { name: 'Weigh-in reminder' }).click();
-  await captureState(page, 'reminders-weigh-in');
+  await captureWithText(page, 'reminders-weigh-in', 'Tomorrow, 7:30 AM');
 });
 
 test('reminders without a permission', async ({ page }) => {
   await openSetting(page, /^Reminders/);
   await setPermissionStatus(page, 'notifier', 'undetermined');
-  await captureState(page, 'reminders-not-asked');
+  await captureWithText(page, 'reminders-not-asked', 'Turn on notifications');
 
   await setPermissionStatus(page, 'notifier', 'denied');
-  await captureState(page, 'reminders-denied');
+  await captureWithText(page, 'reminders-denied', 'Notifications are off');
 
   await setPermissionStatus(page, 'notifier', 'granted');
   await setPermissionStatus(page, 'stepSource', 'denied');
-  await captureState(page, 'reminders-steps-off');
+  await captureWithText(page, 'reminders-steps-off', 'None planned');
 });
 
 test('widget choices', async ({ page }) => {
   await openSetting(page, /^Widget/, { scenario: 'three-months' });
-  await captureState(page, 'widget-steps');
+  await captureWithText(page, 'widget-steps', 'This week');
 
   await page.getByRole('radio', { name: 'Calories' }).click();
-  await captureState(page, 'widget-calories');
+  await captureWithText(page, 'widget-calories', / \/ 8,000$/);
 });
 
 test('widget on the first day and with a six-digit count', async ({ page }) => {
-  await page.addLocatorHandler(
-    page.getByRole('button', { name: 'Nice!' }),
-    button => button.click(),
-    {
-      noWaitAfter: true,
-    },
-  );
   await openSetting(page, /^Widget/);
-  await captureState(page, 'widget-first-day');
+  await captureWithText(page, 'widget-first-day', 'This week');
 
   await walkSteps(page, 104_250);
-  await expect(getVisibleText(page, '186%')).toBeVisible();
+  // The count earns two badges.
+  await pressButton(page, 'Nice!');
+  await expect(getVisibleText(page, 'First goal')).toBeHidden();
+  await pressButton(page, 'Nice!');
   await page.getByRole('radio', { name: 'Calories' }).click();
-  await captureState(page, 'widget-six-digits');
+  await captureWithText(page, 'widget-six-digits', '104,250 / 8,000');
 });

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 
 interface Props {
@@ -10,9 +10,12 @@ interface Props {
   children: ReactNode;
 }
 
-/** A labelled row of equally wide chips, which wrap on a narrow screen. */
+/** A labelled row of equally wide chips, or two rows on a narrow screen. */
 export function ChipField({ label, role, children }: Props) {
-  const isNarrow = useIsNarrowScreen();
+  const rowCount = useIsNarrowScreen() ? 2 : 1;
+  const columnCount = Math.ceil(Children.count(children) / rowCount);
+  // With the gaps, one more chip of this width does not fit in a row.
+  const minWidth = `${100 / (columnCount + 1)}%` as const;
 
   return (
     <View style={styles.field}>
@@ -21,7 +24,7 @@ export function ChipField({ label, role, children }: Props) {
       </AppText>
       <View role={role} aria-label={label} style={styles.chips}>
         {Children.map(children, chip => (
-          <View style={isNarrow ? styles.wrappingCell : styles.equalCell}>{chip}</View>
+          <View style={[styles.cell, { minWidth }]}>{chip}</View>
         ))}
       </View>
     </View>
@@ -31,6 +34,5 @@ export function ChipField({ label, role, children }: Props) {
 const styles = StyleSheet.create({
   field: { gap: spacing.sm, paddingVertical: spacing.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  equalCell: { flex: 1 },
-  wrappingCell: { flexGrow: 1, minWidth: sizes.touchTarget },
+  cell: { flex: 1 },
 });

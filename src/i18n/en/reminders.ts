@@ -4,7 +4,7 @@ export const reminders = {
   off: 'Off',
   next: {
     label: 'Next reminder',
-    nudge: 'A nudge to walk, unless you move first',
+    nudge: 'A nudge, unless you walk first',
     weighIn: 'Your daily weigh-in',
     noneTitle: 'None planned',
     noneMessage: 'Set up a nudge or a weigh-in below',
@@ -12,11 +12,11 @@ export const reminders = {
   permission: {
     undetermined: {
       title: 'Turn on notifications',
-      message: 'Stepmint needs your permission before it can send the reminders below.',
+      message: 'Stepmint needs your permission to send reminders.',
     },
     denied: {
       title: 'Notifications are off',
-      message: 'Allow notifications for Stepmint in Settings to get the reminders below.',
+      message: "Allow them in your phone's Settings to get reminders.",
     },
     allow: 'Allow notifications',
   },
@@ -44,7 +44,7 @@ export const reminders = {
     title: 'Weigh-in reminder',
     subtitle: 'With a line of motivation',
     time: 'Weigh-in time',
-    footnote: "It comes every day, even in quiet hours, unless you've already logged your weight.",
+    footnote: "Daily, even in quiet hours, unless you've weighed in.",
   },
   nudge: {
     title: 'Time to stretch your legs',

@@ -26,6 +26,5 @@ export const widget = {
       'Drag the size you like into place.',
     ],
   },
-  footnote:
-    'Widgets update as you use Stepmint and now and then in the background. They start from zero at midnight.',
+  footnote: 'Widgets can trail the app a little while it is closed.',
 } as const;
