@@ -4,7 +4,7 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDate } from '../../i18n/formatDates';
 import type { ColorName } from '../../theme';
 import { ChartFrame } from './ChartFrame';
-import { createDateScale, type DatedValue, getValueExtent } from './lineScales';
+import { createDateScale, type DatedValue, getValueExtent, LINE_INSET } from './lineScales';
 import { LineSeries } from './LineSeries';
 import { listDateTicks, listValueTicks } from './ticks';
 import { useChartLayout } from './useChartLayout';
@@ -53,7 +53,7 @@ export function LineChart({
   const getX = createDateScale(range, layout.plotWidth);
   const getY = scaleLinear(
     [Math.min(...ticks), Math.max(...ticks)],
-    [layout.plotBottom, layout.plotTop],
+    [layout.plotBottom - LINE_INSET, layout.plotTop],
   );
   const toPosition = ({ date, value }: DatedValue) => ({ x: getX(date), y: getY(value) });
 

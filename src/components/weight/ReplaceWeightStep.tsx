@@ -1,11 +1,11 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatWeight, formatWeightValue } from '../../i18n/formatNumbers';
+import { formatWeight } from '../../i18n/formatNumbers';
 import { useProfile } from '../../store/hooks';
 import { colors, radius, spacing } from '../../theme';
 import { Button } from '../Button';
-import { Metric } from '../Metric';
+import { WeightMetric } from './WeightMetric';
 
 interface Props {
   storedKg: number;
@@ -17,7 +17,6 @@ interface Props {
 export function ReplaceWeightStep({ storedKg, replacementKg, onReplace, onKeep }: Props) {
   const { t } = useTranslation();
   const { weightUnit } = useProfile();
-  const unit = t(`units.${weightUnit}`);
   const stored = formatWeight(storedKg, weightUnit);
   const replacement = formatWeight(replacementKg, weightUnit);
 
@@ -29,9 +28,9 @@ export function ReplaceWeightStep({ storedKg, replacementKg, onReplace, onKeep }
         aria-label={t('weight.replace.comparison', { stored, replacement })}
         style={styles.comparison}
       >
-        <Metric value={formatWeightValue(storedKg, weightUnit)} unit={unit} color="textTertiary" />
+        <WeightMetric kg={storedKg} color="textTertiary" />
         <ArrowRight size={20} color={colors.textTertiary} />
-        <Metric value={formatWeightValue(replacementKg, weightUnit)} unit={unit} />
+        <WeightMetric kg={replacementKg} />
       </View>
       <Button label={t('weight.replace.confirm')} onPress={onReplace} />
       <Button

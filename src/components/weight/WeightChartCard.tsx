@@ -1,4 +1,3 @@
-import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -7,7 +6,7 @@ import {
   formatRelativeDate,
   formatShortDate,
 } from '../../i18n/formatDates';
-import { formatWeight, formatWeightValue } from '../../i18n/formatNumbers';
+import { formatWeight } from '../../i18n/formatNumbers';
 import { formatWeightChange } from '../../i18n/formatWeightChange';
 import type { WeightChart } from '../../services/weight/getWeightChart';
 import { useIsPremium, useProfile, useToday } from '../../store/hooks';
@@ -15,11 +14,11 @@ import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
-import { IconTile } from '../IconTile';
-import { Metric } from '../Metric';
 import { PeriodPager } from '../PeriodPager';
 import { Pill } from '../Pill';
+import { WeightIllustration } from './WeightIllustration';
 import { WeightLineChart } from './WeightLineChart';
+import { WeightMetric } from './WeightMetric';
 
 interface Props {
   chart: WeightChart;
@@ -65,11 +64,7 @@ export function WeightChartCard({ chart, onPageChange }: Props) {
       {lastPoint ? (
         <>
           <View style={styles.headline}>
-            <Metric
-              value={formatWeightValue(lastPoint.kg, weightUnit)}
-              unit={t(`units.${weightUnit}`)}
-              variant="largeTitle"
-            />
+            <WeightMetric kg={lastPoint.kg} variant="largeTitle" />
             {change !== null && <Pill label={change} color="weight" />}
           </View>
           <AppText variant="caption" color="textTertiary" style={styles.caption}>
@@ -79,7 +74,7 @@ export function WeightChartCard({ chart, onPageChange }: Props) {
         </>
       ) : (
         <EmptyState
-          illustration={<IconTile icon={Weight} color="weight" size={64} />}
+          illustration={<WeightIllustration />}
           title={t('weight.noEntries')}
           message={t('weight.chart.emptyMessage')}
         />
@@ -90,7 +85,7 @@ export function WeightChartCard({ chart, onPageChange }: Props) {
 
 const styles = StyleSheet.create({
   // As high without a chart as with one, so that paging does not move the list below.
-  card: { minHeight: 316, paddingTop: 2 },
+  card: { minHeight: 324, paddingTop: 2 },
   allTimeLabel: { paddingVertical: spacing.md },
   headline: {
     flexDirection: 'row',

@@ -1,10 +1,9 @@
-import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
-import { IconTile } from '../IconTile';
+import { WeightIllustration } from './WeightIllustration';
 
 export function WeightEmptyCard() {
   const { t } = useTranslation();
@@ -12,7 +11,7 @@ export function WeightEmptyCard() {
   return (
     <Card tint="weight" isLarge style={styles.card}>
       <EmptyState
-        illustration={<IconTile icon={Weight} color="weight" size={64} />}
+        illustration={<WeightIllustration />}
         title={t('weight.emptyTitle')}
         message={t('weight.emptyMessage')}
       />

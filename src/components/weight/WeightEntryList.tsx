@@ -4,7 +4,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { WeightEntry } from '../../domain/weight';
 import { useListWeightEntriesInfiniteQuery } from '../../store/endpoints/weightEndpoints';
 import { spacing } from '../../theme';
-import { ListCardSegment } from '../ListCardSegment';
 import { QueryFallback } from '../QueryFallback';
 import { SectionHeader } from '../SectionHeader';
 import { WeightEntryRow } from './WeightEntryRow';
@@ -26,13 +25,13 @@ export function WeightEntryList({ onEdit, onDelete, children }: Props) {
       data={entries}
       keyExtractor={entry => entry.id}
       renderItem={({ item: entry, index }) => (
-        <ListCardSegment
+        <WeightEntryRow
+          {...entry}
           isFirst={index === 0}
           isLast={index === entries.length - 1}
-          onDelete={() => onDelete(entry)}
-        >
-          <WeightEntryRow entry={entry} onPress={() => onEdit(entry)} />
-        </ListCardSegment>
+          onEdit={onEdit}
+          onDelete={onDelete}
+        />
       )}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -47,7 +46,9 @@ export function WeightEntryList({ onEdit, onDelete, children }: Props) {
         }
       }}
       onEndReachedThreshold={1}
-      windowSize={5}
+      // The chart fills the first screen, so few rows are needed to open it.
+      initialNumToRender={4}
+      windowSize={3}
       contentContainerStyle={styles.content}
     />
   );

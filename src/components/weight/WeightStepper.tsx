@@ -72,7 +72,7 @@ export function WeightStepper({ label, isLabelHidden = false, field, step }: Pro
 }
 
 const styles = StyleSheet.create({
-  stepper: { gap: 6 },
+  stepper: { gap: 6, marginBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   field: { flex: 1, maxWidth: 172 },
   input: {

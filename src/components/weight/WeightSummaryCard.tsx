@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { countDaysBetween } from '../../domain/dates';
 import { formatRelativeDate } from '../../i18n/formatDates';
-import { formatWeightValue } from '../../i18n/formatNumbers';
 import { formatWeightChange } from '../../i18n/formatWeightChange';
 import { useListRecentWeightsQuery } from '../../store/endpoints/weightEndpoints';
 import { useProfile, useToday } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Sparkline } from '../charts/Sparkline';
-import { Metric } from '../Metric';
 import { SummaryCard } from '../today/SummaryCard';
+import { WeightMetric } from './WeightMetric';
 
 /** An older entry shows its date, because "in 7 days" would read as the last 7. */
 const MAX_CHANGE_AGE_DAYS = 7;
@@ -54,7 +53,7 @@ export function WeightSummaryCard() {
   return (
     <SummaryCard {...cardProps} caption={change ?? formatRelativeDate(latest.date, today)}>
       <View style={styles.row}>
-        <Metric value={formatWeightValue(latest.kg, weightUnit)} unit={t(`units.${weightUnit}`)} />
+        <WeightMetric kg={latest.kg} />
         {weights.length > 1 && (
           <Sparkline
             range={{ startDate: first.date, endDate: latest.date }}

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WeightEntry } from '../../domain/weight';
 import { useToast } from '../../hooks/useToast';
@@ -16,27 +17,33 @@ export function useDeleteWeightEntry(): (entry: WeightEntry) => Promise<void> {
   const [removeEntry] = useRemoveWeightEntryMutation();
   const [saveEntry] = useSaveWeightEntryMutation();
 
-  async function restoreEntry(entry: WeightEntry) {
-    const { data: conflictingEntry, error } = await saveEntry({ entry });
-    if (error) {
-      showToast({
-        message: t('common.saveFailed'),
-        action: { label: t('common.retry'), onPress: () => restoreEntry(entry) },
-      });
-    } else if (conflictingEntry) {
-      showToast({ message: t('weight.deletion.dateTaken') });
-    }
-  }
+  const restoreEntry = useCallback(
+    async (entry: WeightEntry): Promise<void> => {
+      const { data: conflictingEntry, error } = await saveEntry({ entry });
+      if (error) {
+        showToast({
+          message: t('common.saveFailed'),
+          action: { label: t('common.retry'), onPress: () => restoreEntry(entry) },
+        });
+      } else if (conflictingEntry) {
+        showToast({ message: t('weight.deletion.dateTaken') });
+      }
+    },
+    [saveEntry, showToast, t],
+  );
 
-  return async entry => {
-    const { error } = await removeEntry(entry.id);
-    if (error) {
-      showToast({ message: t('weight.deletion.failed') });
-      return;
-    }
-    showToast({
-      message: t('weight.deletion.done', { weight: formatWeight(entry.kg, weightUnit) }),
-      action: { label: t('common.undo'), onPress: () => restoreEntry(entry) },
-    });
-  };
+  return useCallback(
+    async entry => {
+      const { error } = await removeEntry(entry.id);
+      if (error) {
+        showToast({ message: t('weight.deletion.failed') });
+        return;
+      }
+      showToast({
+        message: t('weight.deletion.done', { weight: formatWeight(entry.kg, weightUnit) }),
+        action: { label: t('common.undo'), onPress: () => restoreEntry(entry) },
+      });
+    },
+    [removeEntry, restoreEntry, showToast, t, weightUnit],
+  );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -26,6 +26,7 @@ export function WeightScreen({ navigation, route }: ScreenProps<'Weight'>) {
   const latestKg = recentQuery.data?.at(-1)?.kg ?? null;
   const isLogSheetRequested = route.params?.isLogSheetOpen ?? false;
   const closeSheet = () => setSheet(null);
+  const editEntry = useCallback((entry: WeightEntry) => setSheet({ type: 'edit', entry }), []);
 
   useEffect(() => {
     if (isLogSheetRequested) {
@@ -42,7 +43,7 @@ export function WeightScreen({ navigation, route }: ScreenProps<'Weight'>) {
       footer={<Button label={t('weight.logWeight')} onPress={() => setSheet({ type: 'log' })} />}
     >
       {recentQuery.data ? (
-        <WeightEntryList onEdit={entry => setSheet({ type: 'edit', entry })} onDelete={deleteEntry}>
+        <WeightEntryList onEdit={editEntry} onDelete={deleteEntry}>
           {latestKg === null ? <WeightEmptyCard /> : <WeightChartSection />}
           <WeightTargetCard latestKg={latestKg} onPress={() => setSheet({ type: 'target' })} />
         </WeightEntryList>
