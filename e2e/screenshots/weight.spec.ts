@@ -62,7 +62,7 @@ test('log, replace, edit, Undo and the target editor', async ({ page }) => {
   await captureWithText(page, "Replace today's weight?", 'replace');
 
   await pressButton(page, 'Replace');
-  await pressButton(page, /^Today/);
+  await pressButton(page, /^Today.*75\.1/);
   await captureWithText(page, 'Edit weight', 'edit');
 
   await pressButton(page, 'Delete entry');

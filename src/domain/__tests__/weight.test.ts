@@ -1,4 +1,11 @@
-import { selectFormulaWeight } from '../weight';
+import {
+  calculateTargetFraction,
+  calculateWeightChange,
+  createWeightTarget,
+  isTargetReached,
+  selectFormulaWeight,
+  stepWeightValue,
+} from '../weight';
 
 const entries = [
   { id: 'first', date: '2027-01-05', kg: 80 },
@@ -15,4 +22,58 @@ it('selects the earliest weight for a date before every entry', () => {
 
 it('estimates 70 kg without entries', () => {
   expect(selectFormulaWeight([], '2027-01-01')).toEqual({ kg: 70, isEstimated: true });
+});
+
+it('calculates a change from the weights as they are displayed', () => {
+  expect(calculateWeightChange(75.44, 75.46, 'kg')).toBe(0.1);
+});
+
+it.each([
+  [75.3, 0.1, 75.4],
+  [75.3, -0.1, 75.2],
+  [75.3, 0.5, 75.5],
+  [75.3, -0.5, 75],
+  [75, -0.5, 74.5],
+  [400, 0.1, 400],
+  [20, -0.1, 20],
+  [null, 0.1, 70.1],
+])('steps %p kg by %p to %p', (value, step, expected) => {
+  expect(stepWeightValue(value, step, 'kg')).toBe(expected);
+});
+
+describe('a target', () => {
+  const lossTarget = { targetKg: 72, startKg: 80, startDate: '2026-10-01' };
+  const gainTarget = { targetKg: 68, startKg: 62, startDate: '2026-10-01' };
+
+  it('starts from the current weight', () => {
+    expect(createWeightTarget(68, { date: '2027-01-08', kg: 62 }, null)).toEqual({
+      targetKg: 68,
+      startKg: 62,
+      startDate: '2027-01-08',
+    });
+  });
+
+  it('keeps its starting weight when it moves further in the same direction', () => {
+    expect(createWeightTarget(70, { date: '2027-01-08', kg: 75 }, lossTarget).startKg).toBe(80);
+  });
+
+  it('starts again when its direction changes', () => {
+    expect(createWeightTarget(78, { date: '2027-01-08', kg: 75 }, lossTarget).startKg).toBe(75);
+  });
+
+  it('to gain is not reached below it', () => {
+    expect(isTargetReached(gainTarget, 67.9)).toBe(false);
+  });
+
+  it('to gain is reached at its weight', () => {
+    expect(isTargetReached(gainTarget, 68)).toBe(true);
+  });
+
+  it.each([
+    [82, 0],
+    [78, 0.25],
+    [70, 1],
+  ])('from 80 to 72 kg has, at %p kg, the fraction %p', (kg, expected) => {
+    expect(calculateTargetFraction(lossTarget, kg)).toBe(expected);
+  });
 });
