@@ -59,6 +59,10 @@ export async function omitStoredRecords(
   };
 }
 
+export function getStoredPhotoPaths(executor: SqlExecutor): Promise<Set<string>> {
+  return selectKeys(executor, 'SELECT photo_path AS key FROM meals WHERE photo_path IS NOT NULL');
+}
+
 async function selectKeys(executor: SqlExecutor, sql: string): Promise<Set<string>> {
   const rows = await executor.execute<{ key: string }>(sql);
   return new Set(rows.map(row => row.key));

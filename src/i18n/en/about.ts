@@ -42,7 +42,7 @@ export const about = {
         title: 'Suggested calorie target',
         formula: 'resting kcal = 10 × kg + 6.25 × cm − 5 × age + s',
         explanation:
-          's is 5 for men and −161 for women. The suggestion adds your recent activity and leans toward your target weight. It is never below 1,200 kcal (1,500 for men), and has no deficit under age 18 or with a current or target BMI below 18.5.',
+          's is 5 for men, −161 for women and −78 if not given. The suggestion is resting kcal × 1.2 plus your recent active calories, less 500 to lose weight or plus 300 to gain. It is never below 1,200 kcal (1,500 for men), and has no deficit under age 18 or with a current or target BMI below 18.5.',
         source: 'Mifflin, St Jeor and others, American Journal of Clinical Nutrition 51(2), 1990.',
       },
       food: {

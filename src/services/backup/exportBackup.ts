@@ -11,7 +11,7 @@ import { toLocalDate } from '../../domain/dates';
 import { PHOTO_DIRECTORY } from '../../domain/meals';
 import type { Dependencies } from '../../platform/dependencies';
 import { readSettings } from './backupSettings';
-import { detachMissingPhotos } from './detachMissingPhotos';
+import { detachMissingPhotos } from './backupPhotos';
 import { EXPORT_DIRECTORY, TRANSFER_LOCK } from './transferFiles';
 
 const CONTENT_DIRECTORY = `${EXPORT_DIRECTORY}/content`;

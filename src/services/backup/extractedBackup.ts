@@ -7,14 +7,11 @@ import {
 } from '../../domain/backup/backup';
 import { BackupError } from '../../domain/backup/backupError';
 import { parseBackup } from '../../domain/backup/parseBackup';
-import { PHOTO_DIRECTORY } from '../../domain/meals';
 import type { Dependencies } from '../../platform/dependencies';
 import type { FileStorage, PickedDocument } from '../../platform/files';
-import { detachMissingPhotos } from './detachMissingPhotos';
-import { IMPORT_DIRECTORY } from './transferFiles';
+import { detachMissingPhotos } from './backupPhotos';
+import { EXTRACTED_DIRECTORY, EXTRACTED_PHOTO_DIRECTORY, IMPORT_DIRECTORY } from './transferFiles';
 
-/** Holds the picked archive's files from its preview until its import. */
-export const EXTRACTED_DIRECTORY = `${IMPORT_DIRECTORY}/content`;
 const ZIP_PATH = `${IMPORT_DIRECTORY}/backup.zip`;
 
 export async function extractBackup(
@@ -45,8 +42,7 @@ export async function readExtractedBackup(
 
   const text = await files.readFile(`${EXTRACTED_DIRECTORY}/${BACKUP_FILE_NAME}`, 'utf8');
   const { records, ...backup } = await parseBackup(text);
-  const photoDirectory = `${EXTRACTED_DIRECTORY}/${PHOTO_DIRECTORY}`;
-  const meals = await detachMissingPhotos(files, records.meals, photoDirectory);
+  const meals = await detachMissingPhotos(files, records.meals, EXTRACTED_PHOTO_DIRECTORY);
   return {
     ...backup,
     records: { ...records, meals },

@@ -4,8 +4,8 @@ import type { Profile } from '../../domain/profile';
 import type { Dependencies } from '../../platform/dependencies';
 import { updateProfile } from '../profile';
 import { restoreSettings } from './backupSettings';
-import { EXTRACTED_DIRECTORY, readExtractedBackup } from './extractedBackup';
-import { TRANSFER_LOCK } from './transferFiles';
+import { readExtractedBackup } from './extractedBackup';
+import { EXTRACTED_DIRECTORY, TRANSFER_LOCK } from './transferFiles';
 
 /**
  * Merges the backup that `pickBackup` extracted, and returns the resulting profile. Idempotent, so

@@ -20,8 +20,10 @@ export async function deleteAllData(dependencies: Dependencies): Promise<Profile
   // These wait for a running import or export, and free the space that SQLite's journal needs.
   await deleteImportFiles(dependencies);
   await deleteExportFiles(dependencies);
-  await locks.runExclusive('derivedState', () =>
-    locks.runExclusive('steps', () => deleteLocalData(dependencies)),
+  await locks.runExclusive('account', () =>
+    locks.runExclusive('derivedState', () =>
+      locks.runExclusive('steps', () => deleteLocalData(dependencies)),
+    ),
   );
   return getProfile(dependencies);
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../test-utils/createTestDependencies';
 import { createLocks } from '../../../utils/locks';
 import { getProfile } from '../../profile';
+import { deleteImportFiles } from '../transferFiles';
 
 /** Each function makes one operation of an import call `stopApp`, which never settles. */
 const INTERRUPTIONS = {
@@ -57,6 +58,17 @@ it.each([
   const dependencies = await interruptImport(interruptionName);
 
   expect(await countRows(dependencies)).toBe(rowCount);
+});
+
+it.each([
+  ['before it commits', []],
+  ['before it restores the settings', ['photos/meal-1.jpg']],
+])('keeps only the photos of stored meals when the import stops %s', async (interruptionName, paths) => {
+  const dependencies = await interruptImport(interruptionName);
+
+  await deleteImportFiles(dependencies);
+
+  expect([...dependencies.files.bytesByPath.keys()]).toEqual(paths);
 });
 
 describe.each(Object.keys(INTERRUPTIONS))('when the import stops %s', interruptionName => {
