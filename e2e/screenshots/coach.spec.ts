@@ -9,16 +9,23 @@ async function askQuestion(page: Page) {
   await pressButton(page, 'Send');
 }
 
+function waitForReply(page: Page) {
+  return page.getByRole('button', { name: 'Report this reply' }).waitFor();
+}
+
 test('coach consent and chat', async ({ page }) => {
   await openApp(page, { scenario: 'three-months', premium: '' });
   await pressButton(page, 'Coach');
+  await page.getByRole('button', { name: /^A meal under/ }).waitFor();
   await captureState(page, 'coach-empty');
 
   await page.getByRole('switch').click();
+  await page.getByRole('table').waitFor();
   await captureState(page, 'coach-consent');
 
   await pressButton(page, 'Share summary');
   await askQuestion(page);
+  await waitForReply(page);
   await captureState(page, 'coach-chat');
 
   await pressButton(page, 'Report this reply');
@@ -29,7 +36,7 @@ test('coach waiting, failed, offline and locked', async ({ page }) => {
   await openApp(page, { premium: '' });
   await pressButton(page, 'Coach');
   await pressButton(page, 'How can I walk more?');
-  await page.getByRole('button', { name: 'Report this reply' }).waitFor();
+  await waitForReply(page);
   await page.evaluate(() => {
     const { coach } = window.previewPhone.fakes.api;
     coach.delayMs = 60_000;
@@ -54,6 +61,7 @@ test('coach summary in pounds, and a question over the limit', async ({ page }) 
   await page.getByRole('switch').click();
   await pressButton(page, 'Share summary');
   await pressButton(page, /See exactly what is sent/);
+  await page.getByRole('table').waitFor();
   await captureState(page, 'coach-summary-pounds');
 
   await pressButton(page, 'Done');

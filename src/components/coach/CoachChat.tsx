@@ -27,7 +27,7 @@ export function CoachChat() {
   const chat = useCoachChat();
   const { messages, messagesQuery, unansweredQuestionId, askQuestion } = chat;
   const hasMessages = messages !== undefined && messages.length > 0;
-  const isSendDisabled = !isOnline || chat.isSaving || chat.isWaiting;
+  const isSendDisabled = !isOnline || chat.isUpdating || chat.isWaiting;
 
   function renderReplyStatus() {
     if (unansweredQuestionId === undefined) {

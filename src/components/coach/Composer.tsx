@@ -5,13 +5,11 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_COACH_QUESTION_LENGTH } from '../../../contract/coach';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { formatNumber } from '../../i18n/formatNumbers';
-import { colors, radius, spacing, textVariants } from '../../theme';
+import { colors, radius, sizes, spacing, textVariants } from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { DiscardGuard } from '../DiscardGuard';
 import { Notice } from '../Notice';
-
-const CONTROL_SIZE = 48;
 
 interface Props {
   /** Shown above the field until the user types. */
@@ -67,7 +65,7 @@ export function Composer({ suggestions, isDisabled, onSend }: Props) {
           <ArrowUp size={22} color={colors.onPrimary} />
         </AppPressable>
       </View>
-      <AppText variant="footnote" color="textTertiary" align="center">
+      <AppText variant="footnote" color="textTertiary" align="center" style={styles.disclaimer}>
         {t('coach.disclaimer')}
       </AppText>
       <DiscardGuard hasUnsavedChanges={question !== ''} isSavedRef={isSavedRef} />
@@ -79,22 +77,23 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.betweenCards },
   input: {
     flex: 1,
-    minHeight: CONTROL_SIZE,
+    minHeight: sizes.touchTarget,
     maxHeight: 132,
     paddingHorizontal: 18,
-    paddingTop: spacing.insideCard,
-    paddingBottom: spacing.insideCard,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
     borderRadius: radius.hero,
     backgroundColor: colors.surfaceVariant,
     color: colors.textPrimary,
     fontSize: textVariants.body.fontSize,
   },
   sendButton: {
-    width: CONTROL_SIZE,
-    height: CONTROL_SIZE,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.primary,
   },
+  disclaimer: { marginTop: -2, marginBottom: -spacing.xs },
 });

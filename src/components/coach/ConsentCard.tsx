@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COACH_SUMMARY_DAY_COUNT } from '../../../contract/coach';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import {
   useGetCoachConsentQuery,
   useSetCoachConsentMutation,
@@ -19,6 +20,7 @@ import { SummarySheet } from './SummarySheet';
 /** Consent is given in the sheet that shows the summary, and withdrawn with one tap. */
 export function ConsentCard() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { data: hasConsent = false } = useGetCoachConsentQuery();
   const [setConsent, { isError }] = useSetCoachConsentMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -33,7 +35,7 @@ export function ConsentCard() {
     <View style={styles.container}>
       <Card tint="coach" style={styles.card}>
         <AppPressable onPress={() => setIsSheetOpen(true)} style={styles.summaryButton}>
-          <IconTile icon={ShieldCheck} color="coach" />
+          {!isNarrow && <IconTile icon={ShieldCheck} color="coach" />}
           <View style={styles.text}>
             <AppText variant="bodyStrong">
               {t(`coach.consent.${consentState}Title`, { dayCount: COACH_SUMMARY_DAY_COUNT })}

@@ -52,6 +52,7 @@ export function SuggestedPrompts({ layout, isDisabled, onSelect }: Props) {
   ) : (
     <ScrollView
       horizontal
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.row}

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { COACH_SUMMARY_DAY_COUNT } from '../../../contract/coach';
 import { useGetCoachSummaryQuery } from '../../store/endpoints/coachEndpoints';
 import { useToday } from '../../store/hooks';
-import { ConfirmationSheet } from '../ConfirmationSheet';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
 import { QueryFallback } from '../QueryFallback';
 import { SummaryGoals } from './SummaryGoals';
 import { SummaryTable } from './SummaryTable';
@@ -18,23 +19,29 @@ export function SummarySheet({ hasConsent, onChangeConsent, onClose }: Props) {
   const summaryQuery = useGetCoachSummaryQuery(useToday());
 
   return (
-    <ConfirmationSheet
+    <BottomSheet
       title={t('coach.consent.sheetTitle', { dayCount: COACH_SUMMARY_DAY_COUNT })}
       message={t(hasConsent ? 'coach.consent.onMessage' : 'coach.consent.offMessage')}
-      confirmLabel={t(hasConsent ? 'coach.consent.stop' : 'coach.consent.share')}
-      cancelLabel={t(hasConsent ? 'common.done' : 'coach.consent.notNow')}
-      isDestructive={hasConsent}
-      onConfirm={() => onChangeConsent(!hasConsent)}
-      onCancel={onClose}
+      onClose={onClose}
     >
       {summaryQuery.data ? (
         <>
           <SummaryGoals summary={summaryQuery.data} />
           <SummaryTable summary={summaryQuery.data} />
+          <Button
+            label={t(hasConsent ? 'coach.consent.stop' : 'coach.consent.share')}
+            variant={hasConsent ? 'destructive' : 'primary'}
+            onPress={() => onChangeConsent(!hasConsent)}
+          />
         </>
       ) : (
         <QueryFallback query={summaryQuery} />
       )}
-    </ConfirmationSheet>
+      <Button
+        label={t(hasConsent ? 'common.done' : 'coach.consent.notNow')}
+        variant="secondary"
+        onPress={onClose}
+      />
+    </BottomSheet>
   );
 }

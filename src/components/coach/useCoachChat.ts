@@ -41,7 +41,7 @@ export function useCoachChat() {
     // After a success, the question counts as unanswered until the messages are read again.
     isWaiting: replyState.isLoading || replyState.isSuccess,
     replyError: replyState.error,
-    isSaving: saveState.isLoading || messagesQuery.isFetching,
+    isUpdating: saveState.isLoading || messagesQuery.isFetching,
     hasSaveFailed: saveState.isError,
     askQuestion,
     requestReply,

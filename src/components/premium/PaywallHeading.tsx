@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FREE_ANALYSIS_COUNT } from '../../domain/analysisAllowance';
 import { getMonthRange, shiftDate } from '../../domain/dates';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDate } from '../../i18n/formatDates';
 import type { PaywallReason } from '../../navigation/routes';
 import { useToday } from '../../store/hooks';
@@ -13,17 +12,17 @@ import { IconTile } from '../IconTile';
 
 interface Props {
   reason: PaywallReason;
+  hasIcon: boolean;
 }
 
-export function PaywallHeading({ reason }: Props) {
+export function PaywallHeading({ reason, hasIcon }: Props) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
   const today = useToday();
   const resetDate = shiftDate(getMonthRange(today).endDate, 1);
 
   return (
     <View style={styles.heading}>
-      {!isNarrow && <IconTile icon={Crown} color="achievement" size={56} />}
+      {hasIcon && <IconTile icon={Crown} color="achievement" size={56} />}
       <AppText role="heading" variant="title" align="center">
         {t('premium.productName')}
       </AppText>
@@ -42,7 +41,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.sm,
     paddingBottom: spacing.xs,
   },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { StoreProduct } from '../../platform/billing';
 import { colors, getTint, radius, spacing } from '../../theme';
 import { AppPressable } from '../AppPressable';
@@ -16,13 +17,14 @@ interface Props {
 
 export function PlanCard({ product, detail, savingPercent = 0, isSelected, onPress }: Props) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <AppPressable
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, !isNarrow && styles.equalWidth, isSelected && styles.selected]}
     >
       <View style={styles.titleRow}>
         <AppText variant="bodyStrong">{t(`premium.plans.${product.plan}`)}</AppText>
@@ -30,7 +32,9 @@ export function PlanCard({ product, detail, savingPercent = 0, isSelected, onPre
           <Pill label={t('premium.saving', { percent: savingPercent })} color="primary" />
         )}
       </View>
-      <AppText variant="metric">{product.displayPrice}</AppText>
+      <AppText variant="metric" adjustsFontSizeToFit numberOfLines={1}>
+        {product.displayPrice}
+      </AppText>
       <AppText variant="caption" color="textTertiary">
         {detail}
       </AppText>
@@ -41,7 +45,6 @@ export function PlanCard({ product, detail, savingPercent = 0, isSelected, onPre
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    minWidth: '42%',
     gap: 2,
     padding: spacing.md,
     borderRadius: radius.card,
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { borderColor: colors.primary, backgroundColor: getTint('primary', 0.09) },
   titleRow: {
     minHeight: 26,

@@ -1,7 +1,7 @@
 export const coach = {
   title: 'Coach',
   emptyTitle: 'How can I help?',
-  emptyMessage: 'Ask about food, walking, workouts or your goals.',
+  emptyMessage: 'Ask about food, fitness or your goals.',
   lockedTitle: 'Your Premium has ended',
   lockedMessage: 'Your chat is saved on this phone. Subscribe again to pick up where you left off.',
   composerLabel: 'Ask your coach',
@@ -20,7 +20,7 @@ export const coach = {
   prompts: {
     meal: 'A meal under {{kcal}}?',
     week: 'Review my week',
-    protein: 'More protein, easily?',
+    protein: 'Easy protein ideas',
     steps: 'How can I walk more?',
     workout: 'Plan a 20-minute workout',
   },

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { PremiumPlan } from '../../../contract/premium';
 import { Button } from '../../components/Button';
 import { BenefitList } from '../../components/premium/BenefitList';
@@ -14,11 +15,12 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextLink } from '../../components/TextLink';
 import { useDependencies } from '../../hooks/useDependencies';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetProductsByPlanQuery } from '../../store/endpoints/premiumEndpoints';
 import { useIsPremium } from '../../store/hooks';
+
+const MIN_FULL_LAYOUT_HEIGHT = 760;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { reason, manualEntry } = route.params;
@@ -26,7 +28,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { haptics } = useDependencies();
   const showToast = useToast();
   const isFocused = useIsFocused();
-  const isNarrow = useIsNarrowScreen();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   const isPremium = useIsPremium();
   const { data: products, isFetching, refetch } = useGetProductsByPlanQuery();
   const { status, purchasePlan, restorePurchases } = useBillingActions();
@@ -81,15 +84,15 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         </>
       }
     >
-      <PaywallHeading reason={reason} />
-      {/* A small screen lists the benefits last, so that both prices show without scrolling. */}
-      {!isNarrow && <BenefitList />}
+      <PaywallHeading reason={reason} hasIcon={!isCompact} />
+      {/* A short screen lists the benefits last, so that both prices show without scrolling. */}
+      {!isCompact && <BenefitList />}
       {products ? (
         <PlanPicker products={products} selectedPlan={plan} onSelect={setPlan} />
       ) : (
         <PlanPickerFallback isLoading={isFetching} />
       )}
-      {isNarrow && <BenefitList />}
+      {isCompact && <BenefitList />}
     </Screen>
   );
 }
