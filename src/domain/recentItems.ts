@@ -1,4 +1,5 @@
 import { type LocalDate, shiftDate } from './dates';
+import { splitWords } from './foods/splitWords';
 import type { Meal, MealItem } from './meals';
 
 const FREQUENCY_DAY_COUNT = 14;
@@ -34,4 +35,15 @@ export function listFrequentItems(meals: Meal[], today: LocalDate): MealItem[] {
     (first, second) =>
       getUseCount(second) - getUseCount(first) || (first.name < second.name ? -1 : 1),
   );
+}
+
+/** Returns the items whose name has a word that starts with each word of `query`. */
+export function filterItemsByName(items: MealItem[], query: string): MealItem[] {
+  const prefixes = splitWords(query);
+  return items.filter(item => {
+    const words = splitWords(item.name);
+    return (
+      prefixes.length > 0 && prefixes.every(prefix => words.some(word => word.startsWith(prefix)))
+    );
+  });
 }

@@ -11,8 +11,11 @@ export function formatPortion({ portionLabel, grams }: CandidateItem): string | 
   return portionLabel ?? (grams === null ? undefined : formatGrams(grams));
 }
 
+/** Several names each end at their first comma, so that "Rice, cooked" does not read as two foods. */
 export function formatItemNames(items: CandidateItem[]): string {
-  return items.map(item => item.name).join(i18n.t('food.listSeparator'));
+  return items
+    .map(({ name }) => (items.length === 1 ? name : name.split(', ')[0]))
+    .join(i18n.t('food.listSeparator'));
 }
 
 /** "1 cup · 135 kcal". An undefined detail is left out. */

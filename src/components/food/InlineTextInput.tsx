@@ -1,6 +1,6 @@
 import type { ComponentPropsWithRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, textVariants } from '../../theme';
+import { colors, sizes, textVariants } from '../../theme';
 
 type Props = ComponentPropsWithRef<typeof TextInput>;
 
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 48,
+    minHeight: sizes.touchTarget,
     padding: 0,
     color: colors.textPrimary,
     fontSize: textVariants.body.fontSize,

@@ -1,4 +1,3 @@
-import { MAX_ITEM_NAME_LENGTH } from '../../../contract/analysis';
 import { type CandidateItem, EMPTY_ITEM } from '../meals';
 import type { Food, FoodAmount } from './food';
 import { type Portion, resolveGenericPortion, resolvePortion } from './resolvePortion';
@@ -38,7 +37,7 @@ function getNaturalAmount(food: Food): FoodAmount {
 function createItemWithoutNutrients(name: string, { grams, portionLabel }: Portion): CandidateItem {
   return {
     ...EMPTY_ITEM,
-    name: name.slice(0, MAX_ITEM_NAME_LENGTH).trimEnd(),
+    name,
     grams: grams === null ? null : roundToTenth(grams),
     portionLabel,
   };

@@ -61,6 +61,7 @@ export const food = {
     placeholder: 'Search, or type “2 eggs, 150 g rice”',
     clear: 'Clear search',
     recent: 'Recent',
+    loggedBefore: 'logged before',
     results: 'Results',
     source: 'Nutrition from USDA',
     addItem: 'Add {{name}}',
@@ -90,7 +91,7 @@ export const food = {
     },
     stalled: {
       title: "Couldn't read this photo",
-      message: "Something got in the way. Your photo is saved, and we'll try again later.",
+      message: "The analysis didn't go through. Your photo is saved, and we'll try again later.",
     },
     offline: {
       title: 'Waiting for a connection',
@@ -104,6 +105,7 @@ export const food = {
   review: {
     title: 'Review',
     editTitle: 'Edit meal',
+    manualTitle: 'Enter meal',
     unknownValue: '–',
     aiEstimate: 'AI estimate',
     namePlaceholder: 'What did you eat?',
@@ -111,8 +113,8 @@ export const food = {
     grams: 'Grams of {{name}}',
     kcal: 'Calories of {{name}}',
     unnamedItem: 'item {{number}}',
-    gramsPlaceholder: 'Optional',
-    kcalPlaceholder: 'Calories',
+    gramsCaption: 'Weight',
+    kcalCaption: 'Calories',
     addItem: 'Add item',
     noItems: 'Add at least one item to save this meal.',
     invalidItems: 'Check the marked fields to save this meal.',

@@ -105,6 +105,7 @@ export function AddMealScreen({ navigation, route }: ScreenProps<'AddMeal'>) {
       >
         {isSearching ? (
           <FoodTextResults
+            mealId={quickMeal.mealId}
             text={text}
             onAdd={addSearchResult}
             onReview={openReview}

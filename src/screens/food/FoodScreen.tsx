@@ -10,6 +10,7 @@ import { IntakeCard } from '../../components/food/day/IntakeCard';
 import { LogAgainChips } from '../../components/food/day/LogAgainChips';
 import { MealRow } from '../../components/food/day/MealRow';
 import { useSelectedDate } from '../../components/food/day/useSelectedDate';
+import { useItemSuggestions } from '../../components/food/useItemSuggestions';
 import { useMealUndo } from '../../components/food/useMealUndo';
 import { useRemainingAnalysisCount } from '../../components/food/useRemainingAnalysisCount';
 import { IconTile } from '../../components/IconTile';
@@ -29,6 +30,7 @@ export function FoodScreen() {
   const navigation = useNavigation();
   const today = useToday();
   const { selectedDate, pageDate } = useSelectedDate();
+  const { data: suggestions } = useItemSuggestions();
   const dayQuery = useGetFoodDayQuery(selectedDate);
   const remainingCount = useRemainingAnalysisCount();
   const { deleteMealWithUndo } = useMealUndo();
@@ -76,7 +78,7 @@ export function FoodScreen() {
               onPage={pageDate}
             />
             <IntakeCard items={meals.flatMap(meal => meal.items)} isToday={date === today} />
-            <LogAgainChips date={date} />
+            <LogAgainChips date={date} items={suggestions?.frequentItems ?? []} />
             <SectionHeader title={t('food.day.meals')} detail={allowance} />
           </View>
         }

@@ -6,7 +6,6 @@ import { i18n } from '../../i18n';
 import type { Dependencies } from '../../platform/dependencies';
 
 const SCANNED_MEAL_COUNT = 100;
-const MAX_RECENT_ITEM_COUNT = 20;
 const MAX_FREQUENT_ITEM_COUNT = 10;
 
 /** Returns the foods to log again. `excludedMealId` is the meal that the user is adding them to. */
@@ -19,7 +18,7 @@ export async function getItemSuggestions(
     .filter(meal => meal.id !== excludedMealId)
     .map(meal => ({ ...meal, items: meal.items.filter(item => item.name !== defaultName) }));
   return {
-    recentItems: listRecentItems(meals).slice(0, MAX_RECENT_ITEM_COUNT),
+    recentItems: listRecentItems(meals),
     frequentItems: listFrequentItems(meals, today).slice(0, MAX_FREQUENT_ITEM_COUNT),
   };
 }

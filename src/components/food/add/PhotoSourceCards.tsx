@@ -48,7 +48,9 @@ export function PhotoSourceCards({ date, manualMealId }: Props) {
           onPress={() => requestPhoto('camera')}
           style={styles.camera}
         >
-          <Camera size={26} color={colors.primary} />
+          <View>
+            <Camera size={26} color={colors.primary} />
+          </View>
           <AppText variant="subheading" style={styles.title}>
             {t('food.add.takePhoto')}
           </AppText>

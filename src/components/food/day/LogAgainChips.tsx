@@ -5,11 +5,7 @@ import type { LocalDate } from '../../../domain/dates';
 import type { MealItem } from '../../../domain/meals';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useToast } from '../../../hooks/useToast';
-import {
-  useAppendMealItemsMutation,
-  useGetItemSuggestionsQuery,
-} from '../../../store/endpoints/mealEndpoints';
-import { useToday } from '../../../store/hooks';
+import { useAppendMealItemsMutation } from '../../../store/endpoints/mealEndpoints';
 import { spacing } from '../../../theme';
 import { SectionHeader } from '../../SectionHeader';
 import { useMealUndo } from '../useMealUndo';
@@ -17,14 +13,14 @@ import { LogAgainChip } from './LogAgainChip';
 
 interface Props {
   date: LocalDate;
+  items: MealItem[];
 }
 
-export function LogAgainChips({ date }: Props) {
+export function LogAgainChips({ date, items }: Props) {
   const { t } = useTranslation();
   const { haptics } = useDependencies();
   const showToast = useToast();
   const { showLoggedToast } = useMealUndo();
-  const { data: suggestions } = useGetItemSuggestionsQuery({ today: useToday() });
   const [appendMealItems] = useAppendMealItemsMutation();
 
   async function logItem(item: MealItem) {
@@ -37,7 +33,7 @@ export function LogAgainChips({ date }: Props) {
     }
   }
 
-  if (!suggestions?.frequentItems.length) {
+  if (items.length === 0) {
     return null;
   }
   return (
@@ -49,7 +45,7 @@ export function LogAgainChips({ date }: Props) {
         style={styles.scrollView}
         contentContainerStyle={styles.chips}
       >
-        {suggestions.frequentItems.map(item => (
+        {items.map(item => (
           <LogAgainChip key={item.name} item={item} onPress={() => logItem(item)} />
         ))}
       </ScrollView>

@@ -45,7 +45,12 @@ export function AddItemSheet({ mealId, onAdd, onClose }: Props) {
             />
           </>
         ) : (
-          <FoodTextResults text={text} onAdd={item => onAdd([item])} onReview={onAdd} />
+          <FoodTextResults
+            mealId={mealId}
+            text={text}
+            onAdd={item => onAdd([item])}
+            onReview={onAdd}
+          />
         )}
       </View>
     </BottomSheet>

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ComponentRef, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
-import { MAX_ITEM_NAME_LENGTH } from '../../../../contract/analysis';
+import { MAX_FOOD_TEXT_LENGTH } from '../../../domain/foods/parseFoodList';
 import {
   changeDraftGrams,
   changeDraftKcal,
@@ -52,7 +52,7 @@ export function ItemFields({
             autoFocus={draft.baseline.name === ''}
             placeholder={t('food.review.namePlaceholder')}
             enterKeyHint="next"
-            maxLength={MAX_ITEM_NAME_LENGTH}
+            maxLength={MAX_FOOD_TEXT_LENGTH}
             value={draft.name}
             onChangeText={text => onChange({ ...draft, name: text })}
             onSubmitEditing={() => kcalInputRef.current?.focus()}
@@ -61,7 +61,7 @@ export function ItemFields({
         </View>
         <AmountField
           aria-label={t('food.review.grams', { name })}
-          placeholder={isStacked ? t('food.review.gramsPlaceholder') : undefined}
+          caption={isStacked ? t('food.review.gramsCaption') : undefined}
           unit={t('units.g')}
           keyboardType="decimal-pad"
           isInvalid={!isGramsValid}
@@ -72,7 +72,7 @@ export function ItemFields({
         <AmountField
           ref={kcalInputRef}
           aria-label={t('food.review.kcal', { name })}
-          placeholder={isStacked ? t('food.review.kcalPlaceholder') : undefined}
+          caption={isStacked ? t('food.review.kcalCaption') : undefined}
           unit={t('units.kcal')}
           keyboardType="number-pad"
           isInvalid={hasKcalError}
@@ -105,9 +105,9 @@ export function ItemFields({
 }
 
 const styles = StyleSheet.create({
-  item: { gap: 6, paddingVertical: spacing.betweenCards },
+  item: { gap: 6, paddingVertical: spacing.sm },
   fields: { flexDirection: 'row', columnGap: 6 },
-  stackedFields: { flexWrap: 'wrap', marginTop: -spacing.sm, marginBottom: spacing.xs },
+  stackedFields: { flexWrap: 'wrap', marginTop: -spacing.xs, marginBottom: 6 },
   besideRemoveButton: { paddingRight: sizes.touchTarget - spacing.betweenCards },
   name: { flexGrow: 1, flexShrink: 1, width: 0, flexDirection: 'row' },
   stackedName: { width: '100%' },
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   grams: { width: 74 },
   kcal: { width: 90 },
   stackedAmount: { flex: 1 },
-  removeButton: { position: 'absolute', top: 2, right: -spacing.betweenCards },
+  removeButton: { position: 'absolute', top: 0, right: -spacing.betweenCards },
 });

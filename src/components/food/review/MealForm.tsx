@@ -20,7 +20,7 @@ import { ItemsCard } from './ItemsCard';
 import { NutritionCard } from './NutritionCard';
 import { useMealForm } from './useMealForm';
 
-const PHOTO_HEIGHT_FRACTION = 0.2;
+const PHOTO_HEIGHT_FRACTION = 0.195;
 
 interface Props {
   initialMeal: Meal;
@@ -40,6 +40,8 @@ export function MealForm({ initialMeal, addedItems, isNewPhoto }: Props) {
 
   const { meal } = form;
   const isEditing = form.hasStoredItems && !isNewPhoto;
+  const isPrefilled = isNewPhoto || addedItems.some(item => item.kcal !== null);
+  const newMealTitleKey = isPrefilled ? 'food.review.title' : 'food.review.manualTitle';
   const errorMessage = form.error ?? (isError ? t('common.saveFailed') : null);
 
   function closeForm() {
@@ -62,7 +64,7 @@ export function MealForm({ initialMeal, addedItems, isNewPhoto }: Props) {
     <Screen
       header={
         <ScreenHeader
-          title={t(isEditing ? 'food.review.editTitle' : 'food.review.title')}
+          title={t(isEditing ? 'food.review.editTitle' : newMealTitleKey)}
           action={isEditing && <DeleteMealButton mealId={meal.id} onDeleted={closeForm} />}
         />
       }

@@ -12,12 +12,20 @@ import { AppText } from '../../AppText';
 
 interface Props {
   item: CandidateItem;
+  /** Marks the user's own food among search results. */
+  isRecent?: boolean;
   isAdded?: boolean;
   onPress: () => void;
   onToggle: () => unknown;
 }
 
-export function FoodOptionRow({ item, isAdded = false, onPress, onToggle }: Props) {
+export function FoodOptionRow({
+  item,
+  isRecent = false,
+  isAdded = false,
+  onPress,
+  onToggle,
+}: Props) {
   const { t } = useTranslation();
   const { runAction } = useExclusiveAction(onToggle);
   const kcal = item.kcal === null ? t('food.search.needsKcal') : formatKcal(item.kcal);
@@ -29,7 +37,11 @@ export function FoodOptionRow({ item, isAdded = false, onPress, onToggle }: Prop
           {item.name}
         </AppText>
         <AppText variant="caption" color="textTertiary">
-          {joinDetails(formatPortion(item), kcal)}
+          {joinDetails(
+            formatPortion(item),
+            kcal,
+            isRecent ? t('food.search.loggedBefore') : undefined,
+          )}
         </AppText>
       </AppPressable>
       <AppPressable

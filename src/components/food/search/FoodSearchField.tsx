@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingVertical: 2,
     paddingLeft: spacing.insideCard,
     paddingRight: spacing.xs,
     borderRadius: radius.pill,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { createFoodItem, createUnmatchedItem } from '../../../domain/foods/createFoodItem';
 import { type CandidateItem, EMPTY_ITEM, isValidItem, type MealItem } from '../../../domain/meals';
+import { filterItemsByName } from '../../../domain/recentItems';
 import { colors } from '../../../theme';
 import { Button } from '../../Button';
 import { Card } from '../../Card';
@@ -10,12 +11,16 @@ import { EmptyState } from '../../EmptyState';
 import { IconTile } from '../../IconTile';
 import { ListCard } from '../../ListCard';
 import { SectionHeader } from '../../SectionHeader';
+import { useItemSuggestions } from '../useItemSuggestions';
 import { FoodOptionRow } from './FoodOptionRow';
 import { ManualEntryCard } from './ManualEntryCard';
 import { TypedItems } from './TypedItems';
 import { useFoodTextResult } from './useFoodTextResult';
 
+const MAX_RECENT_MATCH_COUNT = 3;
+
 interface Props {
+  mealId: string;
   text: string;
   /** Takes one search result as it is. */
   onAdd: (item: MealItem) => unknown;
@@ -25,9 +30,10 @@ interface Props {
   onLog?: (items: MealItem[]) => Promise<void>;
 }
 
-export function FoodTextResults({ text, onAdd, onReview, onLog }: Props) {
+export function FoodTextResults({ mealId, text, onAdd, onReview, onLog }: Props) {
   const { t } = useTranslation();
   const result = useFoodTextResult(text);
+  const recentItems = useItemSuggestions(mealId).data?.recentItems ?? [];
 
   if (result === null) {
     return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
@@ -42,7 +48,19 @@ export function FoodTextResults({ text, onAdd, onReview, onLog }: Props) {
   }
 
   const enterManually = () => onReview([createUnmatchedItem(result.query, result.amount)]);
-  if (result.foods.length === 0) {
+  // A recent item has its own portion, so it cannot answer a search that states an amount.
+  const recentMatches = result.amount ? [] : filterItemsByName(recentItems, result.query);
+  const options = [
+    ...recentMatches
+      .slice(0, MAX_RECENT_MATCH_COUNT)
+      .map(item => ({ key: item.name, item, isRecent: true })),
+    ...result.foods.map(food => ({
+      key: food.id,
+      item: createFoodItem(food, result.amount),
+      isRecent: false,
+    })),
+  ];
+  if (options.length === 0) {
     return (
       <Card>
         <EmptyState
@@ -59,17 +77,15 @@ export function FoodTextResults({ text, onAdd, onReview, onLog }: Props) {
     <>
       <SectionHeader title={t('food.search.results')} detail={t('food.search.source')} />
       <ListCard>
-        {result.foods.map(food => {
-          const item = createFoodItem(food, result.amount);
-          return (
-            <FoodOptionRow
-              key={food.id}
-              item={item}
-              onPress={() => onReview([item])}
-              onToggle={() => (isValidItem(item) ? onAdd(item) : onReview([item]))}
-            />
-          );
-        })}
+        {options.map(({ key, item, isRecent }) => (
+          <FoodOptionRow
+            key={key}
+            item={item}
+            isRecent={isRecent}
+            onPress={() => onReview([item])}
+            onToggle={() => (isValidItem(item) ? onAdd(item) : onReview([item]))}
+          />
+        ))}
       </ListCard>
       <ManualEntryCard onPress={enterManually} />
     </>

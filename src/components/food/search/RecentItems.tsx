@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MealItem } from '../../../domain/meals';
-import { useGetItemSuggestionsQuery } from '../../../store/endpoints/mealEndpoints';
-import { useToday } from '../../../store/hooks';
 import { ListCard } from '../../ListCard';
 import { QueryFallback } from '../../QueryFallback';
 import { SectionHeader } from '../../SectionHeader';
+import { useItemSuggestions } from '../useItemSuggestions';
 import { SearchExamples } from './SearchExamples';
+
+const MAX_ITEM_COUNT = 20;
 
 interface Props {
   /** The meal that the user is adding to. Its items do not reorder the list. */
@@ -18,10 +19,7 @@ interface Props {
 /** Before the first logged food, it shows what the search field accepts. */
 export function RecentItems({ mealId, renderItem, onSelectExample }: Props) {
   const { t } = useTranslation();
-  const suggestionsQuery = useGetItemSuggestionsQuery({
-    today: useToday(),
-    excludedMealId: mealId,
-  });
+  const suggestionsQuery = useItemSuggestions(mealId);
   const recentItems = suggestionsQuery.data?.recentItems;
 
   if (!recentItems) {
@@ -33,7 +31,7 @@ export function RecentItems({ mealId, renderItem, onSelectExample }: Props) {
   return (
     <>
       <SectionHeader title={t('food.search.recent')} />
-      <ListCard>{recentItems.map(renderItem)}</ListCard>
+      <ListCard>{recentItems.slice(0, MAX_ITEM_COUNT).map(renderItem)}</ListCard>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { type FoodTextResult, interpretFoodText } from '../../../domain/foods/interpretFoodText';
+import { loadFoodIndex } from '../../../domain/foods/loadFoodIndex';
 
 /** Keeps the previous result until the next one is ready, and is null before the first. */
 export function useFoodTextResult(text: string): FoodTextResult | null {
@@ -7,7 +8,10 @@ export function useFoodTextResult(text: string): FoodTextResult | null {
 
   useEffect(() => {
     let isCurrent = true;
-    interpretFoodText(text).then(nextResult => isCurrent && setResult(nextResult));
+    // A number needs no index, but "Log 2 kcal" must not stay on screen while "2 eggs" waits for it.
+    loadFoodIndex()
+      .then(() => interpretFoodText(text))
+      .then(nextResult => isCurrent && setResult(nextResult));
     return () => {
       isCurrent = false;
     };
