@@ -40,10 +40,12 @@ export function listFrequentItems(meals: Meal[], today: LocalDate): MealItem[] {
 /** Returns the items whose name has a word that starts with each word of `query`. */
 export function filterItemsByName(items: MealItem[], query: string): MealItem[] {
   const prefixes = splitWords(query);
+  // `splitWords` finds no words in other scripts than Latin.
+  if (prefixes.length === 0) {
+    return items.filter(item => getItemKey(item).includes(query.toLowerCase()));
+  }
   return items.filter(item => {
     const words = splitWords(item.name);
-    return (
-      prefixes.length > 0 && prefixes.every(prefix => words.some(word => word.startsWith(prefix)))
-    );
+    return prefixes.every(prefix => words.some(word => word.startsWith(prefix)));
   });
 }
