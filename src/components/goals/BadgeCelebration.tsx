@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { StoredBadge } from '../../db/badges';
+import type { BadgeCode } from '../../domain/badges';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useIsAnySheetOpen } from '../../hooks/useOpenSheets';
 import {
@@ -12,30 +12,31 @@ import { BadgeSheet } from './BadgeSheet';
 export function BadgeCelebration() {
   const { haptics } = useDependencies();
   const isAnySheetOpen = useIsAnySheetOpen();
-  const [shownBadge, setShownBadge] = useState<StoredBadge | null>(null);
+  const [shownCode, setShownCode] = useState<BadgeCode | null>(null);
   const [markCelebrated, { isError }] = useMarkBadgeCelebratedMutation();
-  const { newBadge } = useListBadgesQuery(undefined, {
-    selectFromResult: ({ data }) => ({ newBadge: data?.find(badge => !badge.isCelebrated) }),
-  });
-  // After a failed write the badge stays new, and would otherwise reopen each time it is closed.
-  const canCelebrate = shownBadge === null && !isAnySheetOpen && !isError;
+  const { data: badges } = useListBadgesQuery();
+  // After a failed write the badge stays new, and its sheet could otherwise never be closed.
+  const newBadge = isError ? undefined : badges?.find(badge => !badge.isCelebrated);
+  const newCode = newBadge?.code ?? null;
 
   useEffect(() => {
-    if (newBadge && canCelebrate) {
-      setShownBadge(newBadge);
+    if (newCode === null) {
+      setShownCode(null);
+    } else if (!isAnySheetOpen) {
+      setShownCode(newCode);
       haptics.playFeedback('success');
-      markCelebrated(newBadge);
     }
-  }, [canCelebrate, haptics, markCelebrated, newBadge]);
+  }, [haptics, isAnySheetOpen, newCode]);
 
+  if (newBadge?.code !== shownCode) {
+    return null;
+  }
   return (
-    shownBadge && (
-      <BadgeSheet
-        code={shownBadge.code}
-        earnedDate={shownBadge.earnedDate}
-        isCelebration
-        onClose={() => setShownBadge(null)}
-      />
-    )
+    <BadgeSheet
+      code={newBadge.code}
+      earnedDate={newBadge.earnedDate}
+      isCelebration
+      onClose={() => markCelebrated(newBadge)}
+    />
   );
 }

@@ -25,7 +25,7 @@ export function BadgeSheet({ code, earnedDate, isCelebration = false, onClose }:
   return (
     <BottomSheet title={name} isTitleHidden onClose={onClose}>
       <View style={styles.content}>
-        {isCelebration ? <BadgeBurst key={code}>{medal}</BadgeBurst> : medal}
+        {isCelebration ? <BadgeBurst>{medal}</BadgeBurst> : medal}
         {isCelebration && (
           <AppText variant="label" color="achievement">
             {t('goals.newBadge')}
