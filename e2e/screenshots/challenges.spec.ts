@@ -9,7 +9,7 @@ async function openChallenges(page: Page, parameters = {}) {
   await pressButton(page, 'Challenges');
 }
 
-/** Adds a challenge of other users to the fake backend, and opens its link. Two share the lead. */
+/** Adds a challenge of other users to the fake backend, and opens its link. The first two tie. */
 function openInvite(page: Page, participantCount: number) {
   return page.evaluate(
     ([name, count]) => {
@@ -29,7 +29,11 @@ function openInvite(page: Page, participantCount: number) {
 }
 
 test('the list and an active challenge', async ({ page }) => {
-  await openChallenges(page);
+  await openApp(page, { scenario: 'three-months', premium: '' });
+  await getVisibleText(page, /behind the lead$/).scrollIntoViewIfNeeded();
+  await captureState(page, 'today-active-challenge');
+
+  await pressButton(page, 'Challenges');
   await expect(getVisibleText(page, 'Family November')).toBeVisible();
   await captureState(page, 'challenges-list');
 

@@ -45,9 +45,9 @@ export function splitIntoWeeks(range: DateRange): DateRange[] {
 
 /** In each group, the challenge whose start or end is nearest to `today` comes first. */
 export function groupChallenges(
-  challenges: Challenge[],
+  challenges: CachedChallenge[],
   today: LocalDate,
-): Record<ChallengeStatus, Challenge[]> {
+): Record<ChallengeStatus, CachedChallenge[]> {
   const filterByStatus = (status: ChallengeStatus) =>
     challenges.filter(challenge => getChallengeStatus(challenge, today) === status);
 

@@ -11,6 +11,7 @@ import { Notice } from '../Notice';
 import { TextField } from '../TextField';
 import { TextLink } from '../TextLink';
 import { RequestErrorNotice } from './RequestErrorNotice';
+import { SignInBenefits } from './SignInBenefits';
 import { SignInPage } from './SignInPage';
 
 interface Props {
@@ -65,7 +66,7 @@ export function EmailStep({ header, initialEmail, isInvite, isSessionExpired, on
           {...emailField.inputProps}
           label={t('account.email.label')}
           placeholder={t('account.email.placeholder')}
-          hint={t('account.email.privacy')}
+          hint={t('account.email.hint')}
           keyboardType="email-address"
           autoComplete="email"
           autoCapitalize="none"
@@ -74,6 +75,7 @@ export function EmailStep({ header, initialEmail, isInvite, isSessionExpired, on
           onSubmitEditing={submitEmail}
         />
       </FormCard>
+      <SignInBenefits />
       <TextLink
         label={t('account.email.privacyLink')}
         onPress={() => navigation.navigate('Privacy')}

@@ -45,7 +45,7 @@ export function ChallengeHero({ challenge, userId }: Props) {
           illustration={<IconTile icon={CalendarDays} color="weight" size={64} />}
           title={formatCountdown(challenge, today)}
           message={t('challenges.detail.upcomingMessage', {
-            date: formatDate(challenge.startDate, 'weekdayMonthDay'),
+            date: formatDate(challenge.startDate, 'shortWeekdayMonthDay'),
           })}
         />
       </Card>

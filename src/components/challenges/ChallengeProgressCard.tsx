@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  title: { flexShrink: 1 },
 });

@@ -14,6 +14,8 @@ import { ListRow } from '../ListRow';
 interface Props {
   challenge: Challenge;
   userId: string;
+  /** A line below the summary. */
+  note?: string;
 }
 
 function getTileProps(challenge: Challenge, userId: string, today: LocalDate) {
@@ -27,15 +29,16 @@ function getTileProps(challenge: Challenge, userId: string, today: LocalDate) {
   return { icon: challenge.isFinal ? Medal : Hourglass, color: 'textSecondary' } as const;
 }
 
-export function ChallengeRow({ challenge, userId }: Props) {
+export function ChallengeRow({ challenge, userId, note }: Props) {
   const navigation = useNavigation();
   const today = useToday();
+  const summary = formatChallengeSummary(challenge, userId, today);
 
   return (
     <ListRow
       leading={<IconTile {...getTileProps(challenge, userId, today)} size={44} />}
       title={challenge.name}
-      subtitle={formatChallengeSummary(challenge, userId, today)}
+      subtitle={note === undefined ? summary : `${summary}\n${note}`}
       onPress={() => navigation.navigate('ChallengeDetail', { challengeId: challenge.id })}
     />
   );

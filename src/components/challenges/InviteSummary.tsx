@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Invite, MAX_PARTICIPANT_COUNT } from '../../../contract/challenges';
 import { getDayNumber } from '../../domain/challenges';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatSchedule } from '../../i18n/formatChallenges';
 import { formatShortDate } from '../../i18n/formatDates';
 import { useToday } from '../../store/hooks';
@@ -24,13 +25,14 @@ interface Props {
 export function InviteSummary({ invite }: Props) {
   const { t } = useTranslation();
   const today = useToday();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <>
       <Card tint="achievement" isLarge style={styles.hero}>
         <IconTile icon={Trophy} color="achievement" size={64} />
         <View style={styles.title}>
-          <AppText role="heading" variant="title" align="center">
+          <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} align="center">
             {invite.name}
           </AppText>
           <AppText color="textSecondary" align="center">
@@ -74,5 +76,5 @@ export function InviteSummary({ invite }: Props) {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
-  title: { alignSelf: 'stretch', gap: 2 },
+  title: { alignSelf: 'stretch', gap: spacing.xs },
 });

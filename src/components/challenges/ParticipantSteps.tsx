@@ -2,13 +2,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Challenge, Participant } from '../../../contract/challenges';
-import { formatParticipantName, formatRanking } from '../../i18n/formatChallenges';
+import { formatPair, formatParticipantName, formatRanking } from '../../i18n/formatChallenges';
 import { useGetCachedLeaderboardQuery } from '../../store/endpoints/challengeEndpoints';
 import { spacing } from '../../theme';
 import { Avatar } from '../account/Avatar';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
-import { Pill } from '../Pill';
 import { DailyStepsChart } from './DailyStepsChart';
 import { useFormatInstant } from './useFormatInstant';
 
@@ -23,6 +22,13 @@ export function ParticipantSteps({ challenge, participant, userId }: Props) {
   const formatInstant = useFormatInstant();
   const { data: entries } = useGetCachedLeaderboardQuery(challenge.id);
   const entry = entries?.find(candidate => candidate.userId === participant.userId);
+  const ranking = formatRanking(challenge, participant.userId);
+
+  function formatLastUpdate(updatedAtMs: number | null): string {
+    return updatedAtMs === null
+      ? t('challenges.participant.notUpdated')
+      : t('challenges.participant.updated', { time: formatInstant(updatedAtMs) });
+  }
 
   return (
     <>
@@ -32,15 +38,10 @@ export function ParticipantSteps({ challenge, participant, userId }: Props) {
           <AppText role="heading" variant="heading">
             {formatParticipantName(participant, userId)}
           </AppText>
-          {entry && (
-            <AppText variant="caption" color="textSecondary">
-              {entry.updatedAtMs === null
-                ? t('challenges.participant.notUpdated')
-                : t('challenges.participant.updated', { time: formatInstant(entry.updatedAtMs) })}
-            </AppText>
-          )}
+          <AppText variant="caption" color="textSecondary">
+            {entry ? formatPair(ranking, formatLastUpdate(entry.updatedAtMs)) : ranking}
+          </AppText>
         </View>
-        <Pill color="achievement" label={formatRanking(challenge, participant.userId)} />
       </View>
       {entry && <DailyStepsChart range={challenge} entry={entry} />}
       {entries && !entry && (

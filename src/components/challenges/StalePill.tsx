@@ -1,21 +1,15 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsOnline } from '../../store/hooks';
 import { Pill } from '../Pill';
-import { useFormatInstant } from './useFormatInstant';
+import { useFormatStaleLabel } from './useFormatStaleLabel';
 
 interface Props {
   fetchedAtMs: number;
 }
 
 export function StalePill({ fetchedAtMs }: Props) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const formatInstant = useFormatInstant();
-  const label = t(isOnline ? 'challenges.stale.online' : 'challenges.stale.offline', {
-    time: formatInstant(fetchedAtMs),
-  });
+  const formatStaleLabel = useFormatStaleLabel();
+  const label = formatStaleLabel(fetchedAtMs);
   useAnnouncement(label);
 
   return <Pill icon={CloudOff} color="achievement" label={label} />;

@@ -9,15 +9,26 @@ export const account = {
     'Your account holds your email address, display name and daily step totals for your challenges. Everything else stays on this phone.',
   email: {
     title: 'Walk with friends',
-    message: 'Sign in to start a step challenge or join one. No password needed.',
+    message: 'Sign in to start a step challenge or join one.',
     inviteTitle: "You're invited",
-    inviteMessage: 'Sign in to see the step challenge and join it. No password needed.',
+    inviteMessage: 'Sign in to see the step challenge and join it.',
     label: 'Email',
     placeholder: 'you@example.com',
     invalid: 'Enter an email address, like you@example.com.',
-    privacy: 'Friends see only your display name and daily step totals, never your email address.',
+    hint: "No password needed. We'll email you a code.",
     privacyLink: 'Privacy statement',
     submit: 'Email me a code',
+  },
+  benefits: {
+    invite: {
+      title: 'One link for everyone',
+      detail: 'Up to {{maxCount}} people, on iPhone or Android.',
+    },
+    leaderboard: { title: 'Follow the race', detail: "See who's ahead, day by day." },
+    privacy: {
+      title: 'Only totals are shared',
+      detail: 'Friends see your display name and daily steps, never your email address.',
+    },
   },
   code: {
     title: 'Check your email',

@@ -100,8 +100,7 @@ export const challenges = {
     waitingMessage: 'A challenge takes two. Share the link, or give a friend this code.',
     upcomingMessage: 'Steps count from {{date}}. Until then, bring more friends.',
     stepsOff: "Steps are off on this phone, so new steps aren't added here.",
-    provisional:
-      'Provisional result. Late steps can still arrive, and it becomes final within three days.',
+    provisional: 'Provisional result. Late steps can still arrive for a day or two.',
     finalResult: 'Final result',
     youWon: 'You won!',
     youShareWin: 'You share the win!',
@@ -121,8 +120,8 @@ export const challenges = {
     done: 'You left {{name}}',
   },
   participant: {
-    updated: 'Updated {{time}}',
-    notUpdated: 'No steps sent yet',
+    updated: 'updated {{time}}',
+    notUpdated: 'no steps sent yet',
     total: 'Total',
     average: 'Daily average',
     noAverage: '–',

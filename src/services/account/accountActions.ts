@@ -1,9 +1,12 @@
 import type { SignInRequest } from '../../../contract/account';
 import { accountRecord } from '../../db/records/accountRecord';
 import type { Dependencies } from '../../platform/dependencies';
+import { finishAccountDeletion } from '../deletion/accountDeletion';
 import { deleteAccountRecords, requireSession, writeIfSessionIsCurrent } from './session';
 
 export async function requestSignInCode(dependencies: Dependencies, email: string): Promise<void> {
+  // A deletion that is still pending would later remove the account that the user signs in to.
+  await finishAccountDeletion(dependencies);
   await dependencies.api.account.requestSignInCode(email);
 }
 

@@ -112,7 +112,7 @@ describe('a participant', () => {
 
     await pressButton(MAYA_ROW);
 
-    expect(await screen.findByText('Updated 12:00')).toBeOnTheScreen();
+    expect(await screen.findByText('1st of 2 · updated 12:00')).toBeOnTheScreen();
   });
 
   it('can be removed by the owner', async () => {

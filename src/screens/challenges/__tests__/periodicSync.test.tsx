@@ -5,7 +5,7 @@ import {
   createSignedInDependencies,
   listUploads,
 } from '../../../test-utils/challengeFixtures';
-import { renderApp, runAndSettle, startApp } from '../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndSettle, startApp } from '../../../test-utils/renderApp';
 import { seedSteps } from '../../../test-utils/seedSteps';
 
 async function startWithChallenge({ delayMs = 0 } = {}) {
@@ -32,6 +32,25 @@ it('uploads again every 30 minutes while the app is open', async () => {
   }
 
   expect(listUploads(dependencies)).toHaveLength(3);
+});
+
+it("marks Today's standing stale after a failed sync", async () => {
+  const { api, clock } = await startWithChallenge();
+  api.challenges.failureCode = 'timeout';
+
+  await runAndSettle(() => clock.advanceBy(30 * MINUTE_MS));
+
+  expect(await screen.findByText(/Not up to date · as of 12:00/)).toBeOnTheScreen();
+});
+
+it('dates a stale list that was fetched on an earlier day', async () => {
+  const { clock, networkStatus } = await startWithChallenge();
+  await runAndSettle(() => networkStatus.setOnline(false));
+  await runAndSettle(() => clock.setNow('2027-01-09T08:00'));
+
+  await pressButton('Challenges');
+
+  expect(await screen.findByText('Offline · as of Jan 8, 12:00')).toBeOnTheScreen();
 });
 
 it('does not upload again in the background', async () => {

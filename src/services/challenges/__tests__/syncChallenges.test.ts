@@ -29,10 +29,10 @@ describe('uploads', () => {
   });
 
   it.each([
-    ['upcoming', '2027-01-03T12:00', 0],
-    ['provisional', '2027-01-11T12:00', 1],
-    ['final', '2027-01-13T12:00', 0],
-  ])('for a challenge that is %s at %s number %d', async (_, now, expectedCount) => {
+    ['wait for the start date', '2027-01-03T12:00', 0],
+    ['continue while the result is provisional', '2027-01-11T12:00', 1],
+    ['stop when the result is final', '2027-01-13T12:00', 0],
+  ])('%s', async (_, now, expectedCount) => {
     const dependencies = await createSignedInDependencies({ now });
     addChallenge(dependencies, { Alex: {} });
 
