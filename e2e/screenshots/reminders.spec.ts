@@ -57,7 +57,7 @@ test('widget choices', async ({ page }) => {
 });
 
 test('widget on the first day and with a six-digit count', async ({ page }) => {
-  await openSetting(page, /^Widget/);
+  await openSetting(page, /^Widget/, { 'no-save': '' });
   await captureWithText(page, 'widget-first-day', 'This week');
 
   await walkSteps(page, 104_250);
