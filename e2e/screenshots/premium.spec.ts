@@ -37,6 +37,17 @@ test('paywall plans and purchase outcomes', async ({ page }) => {
   }
 });
 
+test('paywall after the free scans', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() =>
+    window.previewPhone.fakes.database.execute("REPLACE INTO analysis_usage VALUES ('2027-01', 3)"),
+  );
+  await pressButton(page, 'Add meal');
+  await page.getByText('No free scans left', { exact: true }).waitFor();
+  await pressButton(page, /^Gallery/);
+  await captureState(page, 'paywall-scans');
+});
+
 test('premium settings', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'Settings');

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CoachSummary } from '../../../contract/coach';
+import { calculateWeightChange } from '../../domain/weight';
 import { formatKcal, formatNumber, formatWeight } from '../../i18n/formatNumbers';
+import { formatSignedChange } from '../../i18n/formatWeightChange';
 import { colors, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -12,18 +14,26 @@ interface Props {
 /** Every field of the summary apart from its days. */
 export function SummaryGoals({ summary }: Props) {
   const { t } = useTranslation();
-  const formatOptionalWeight = (kg: number | null) =>
-    kg === null ? t('coach.summary.noData') : formatWeight(kg, summary.weightUnit);
+  const { targetWeightKg, trendKgPerWeek, weightUnit } = summary;
+  const noData = t('coach.summary.noData');
+  const formatChange = (kg: number) =>
+    t('units.quantity', {
+      value: formatSignedChange(calculateWeightChange(0, kg, weightUnit)),
+      unit: t(`units.${weightUnit}`),
+    });
   const units = t('settings.units.summary', {
-    weightUnit: t(`units.${summary.weightUnit}`),
+    weightUnit: t(`units.${weightUnit}`),
     distanceUnit: t(`units.${summary.distanceUnit}`),
   });
 
   const fields = [
     { name: 'stepGoal', value: formatNumber(summary.stepGoal) },
     { name: 'kcalTarget', value: formatKcal(summary.kcalTarget) },
-    { name: 'targetWeight', value: formatOptionalWeight(summary.targetWeightKg) },
-    { name: 'weeklyTrend', value: formatOptionalWeight(summary.trendKgPerWeek) },
+    {
+      name: 'targetWeight',
+      value: targetWeightKg === null ? noData : formatWeight(targetWeightKg, weightUnit),
+    },
+    { name: 'weeklyTrend', value: trendKgPerWeek === null ? noData : formatChange(trendKgPerWeek) },
     { name: 'units', value: units },
     { name: 'isMinor', value: t(summary.isMinor ? 'coach.summary.yes' : 'coach.summary.no') },
   ] as const;

@@ -1,4 +1,6 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import {
   coachServerApi,
@@ -11,6 +13,7 @@ import { useAppDispatch } from '../../store/hooks';
 const { requestCoachReply } = coachServerApi.endpoints;
 
 export function useCoachChat() {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const messagesQuery = useListCoachMessagesInfiniteQuery();
   const messages = useMemo(() => messagesQuery.data?.pages.flat(), [messagesQuery.data]);
@@ -19,8 +22,12 @@ export function useCoachChat() {
   // Keyed by the question, so that the request's state survives leaving the screen.
   const [, replyState] = useRequestCoachReplyMutation({ fixedCacheKey: unansweredQuestionId });
 
-  function requestReply(questionId: string) {
-    dispatch(requestCoachReply.initiate(questionId, { fixedCacheKey: questionId }));
+  async function requestReply(questionId: string) {
+    const request = requestCoachReply.initiate(questionId, { fixedCacheKey: questionId });
+    const { error } = await dispatch(request);
+    if (!error) {
+      AccessibilityInfo.announceForAccessibility(t('coach.replied'));
+    }
   }
 
   /** Returns whether the question was stored. */

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MAX_SUPPORT_MESSAGE_LENGTH } from '../../../contract/support';
 import { parseEmail } from '../../../contract/text';
 import type { SupportDraft } from '../../db/records/supportDraftRecord';
+import { useParsedField } from '../../hooks/useParsedField';
 import { formatNumber } from '../../i18n/formatNumbers';
 import {
   useSaveSupportDraftMutation,
@@ -30,14 +31,17 @@ export function SupportForm({ savedDraft, prefilledMessage = '', onSent }: Props
   const { t } = useTranslation();
   const [sendRequest, { error: sendError }] = useSendSupportRequestMutation();
   const [saveDraft] = useSaveSupportDraftMutation();
-  const [addressText, setAddressText] = useState(savedDraft.replyAddress);
+  const addressField = useParsedField({
+    initialText: savedDraft.replyAddress,
+    parseText: parseEmail,
+    errorMessage: t('support.invalidReplyAddress'),
+  });
   const [messageText, setMessageText] = useState(
     `${savedDraft.message}\n\n${prefilledMessage}`.trim(),
   );
-  const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const isSavedRef = useRef(false);
 
-  const replyAddress = parseEmail(addressText);
   const message = messageText.trim();
   const isTooLong = message.length > MAX_SUPPORT_MESSAGE_LENGTH;
 
@@ -48,7 +52,7 @@ export function SupportForm({ savedDraft, prefilledMessage = '', onSent }: Props
         length: formatNumber(message.length),
       });
     }
-    return areErrorsShown && message === '' ? t('support.emptyMessage') : null;
+    return isSubmitted && message === '' ? t('support.emptyMessage') : null;
   }
 
   /** Emptying the field deletes the saved draft. */
@@ -60,7 +64,8 @@ export function SupportForm({ savedDraft, prefilledMessage = '', onSent }: Props
   }
 
   async function sendMessage() {
-    setAreErrorsShown(true);
+    setIsSubmitted(true);
+    const replyAddress = addressField.validateText();
     if (replyAddress === null || message === '' || isTooLong) {
       return;
     }
@@ -96,9 +101,7 @@ export function SupportForm({ savedDraft, prefilledMessage = '', onSent }: Props
           autoCapitalize="none"
           autoComplete="email"
           autoCorrect={false}
-          value={addressText}
-          onChangeText={setAddressText}
-          error={areErrorsShown && replyAddress === null ? t('support.invalidReplyAddress') : null}
+          {...addressField.inputProps}
         />
         <TextField
           multiline

@@ -10,6 +10,7 @@ export const coach = {
   disclaimer: 'AI guidance, not medical advice.',
   offline: "You're offline. Your coach can answer once you reconnect.",
   waiting: 'Your coach is typing',
+  replied: 'Your coach replied',
   failures: {
     unanswered: "This question didn't get an answer.",
     network: "Couldn't reach your coach. Check your connection.",
@@ -42,7 +43,7 @@ export const coach = {
   summary: {
     date: 'Date',
     steps: 'Steps',
-    eaten: 'Kcal eaten',
+    eaten: 'Kcal',
     trend: 'Trend {{unit}}',
     noData: '–',
     stepGoal: 'Step goal',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { incrementAnalysisCount } from '../../../db/analysisUsage';
 import { pressButton, pressElement, renderApp, runAndSettle } from '../../../test-utils/renderApp';
 
 const SUBSCRIBE_YEARLY = 'Subscribe for $29.99 a year';
@@ -110,4 +111,29 @@ it("opens the server's terms page", async () => {
   await pressButton('Terms');
 
   expect(links.openedUrls).toEqual(['https://api.stepmint.example/terms']);
+});
+
+describe('after the free scans are used', () => {
+  async function requestFourthScan() {
+    const { database } = await renderApp();
+    for (let index = 0; index < 3; index += 1) {
+      await incrementAnalysisCount(database, '2027-01');
+    }
+    await pressButton('Add meal');
+    await pressButton('Gallery');
+  }
+
+  it('names the date on which the allowance resets', async () => {
+    await requestFourthScan();
+
+    expect(screen.getByText("You've used your 3 free scans. More on Feb 1.")).toBeOnTheScreen();
+  });
+
+  it('opens Review for manual entry', async () => {
+    await requestFourthScan();
+
+    await pressButton('Enter this meal manually');
+
+    expect(await screen.findByLabelText('Name of item 1')).toBeOnTheScreen();
+  });
 });

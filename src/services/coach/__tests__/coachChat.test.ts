@@ -8,6 +8,7 @@ import {
 import { coachConsentRecord } from '../../../db/records/coachConsentRecord';
 import { createTestDependencies } from '../../../test-utils/createTestDependencies';
 import { seedSteps } from '../../../test-utils/seedSteps';
+import { deleteAllData } from '../../deletion/deleteAllData';
 import { purchasePlan } from '../../premium/purchases';
 import { requestCoachReply, saveCoachQuestion } from '../coachChat';
 
@@ -82,12 +83,17 @@ it('stores the reply after its question when the clock was set back', async () =
   expect(await listRoles(dependencies)).toEqual(['user', 'assistant']);
 });
 
-it('drops a reply whose question was deleted during the request', async () => {
+it.each([
+  ['Clear', ({ database }) => deleteCoachMessages(database)],
+  ['Delete all data', deleteAllData],
+])('drops a reply that arrives after %s', async (_, deleteMessages) => {
   const dependencies = await createChatWithQuestion();
+  jest.spyOn(dependencies.api.coach, 'askCoach').mockImplementation(async () => {
+    await deleteMessages(dependencies);
+    return 'A late reply';
+  });
 
-  const reply = requestCoachReply(dependencies, 'question');
-  await deleteCoachMessages(dependencies.database);
-  await reply;
+  await requestCoachReply(dependencies, 'question');
 
   expect(await listRoles(dependencies)).toEqual([]);
 });
