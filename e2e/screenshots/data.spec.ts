@@ -8,7 +8,7 @@ const AMBIGUOUS_CSV = `Date,Weight
 01/06/2027,167.9
 03/04/2026,181.5
 03/05/2026,181
-03/06/2026,
+last Friday,180.6
 03/07/2026,forgot to weigh myself on holiday
 03/08/2026,1805`;
 
@@ -46,7 +46,7 @@ test('export and the import of a backup', async ({ page }) => {
   await captureText(page, 'Days of steps', 'data-export');
 
   const file = await exportFile(page);
-  await captureText(page, /^Your export is ready/, 'data-export-done');
+  await captureText(page, /^Export finished/, 'data-export-done');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Import');

@@ -71,8 +71,8 @@ export function BackupPreview({ backup, onImported, onChooseAnother }: Props) {
           />
         </ListCard>
       )}
-      <SectionHeader title={t('contents')} />
-      <RecordCountsCard counts={{ ...backup.recordCounts, photos: backup.photoCount }} />
+      <SectionHeader title={t('contents')} detail={t('photos', { count: backup.photoCount })} />
+      <RecordCountsCard counts={backup.recordCounts} />
       <SectionFootnote text={t('note')} />
     </ImportPage>
   );

@@ -1,6 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Send from 'lucide-react-native/icons/send';
+import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../IconTile';
 import { ListCard } from '../ListCard';
@@ -9,6 +12,12 @@ import { SectionFootnote } from '../SectionFootnote';
 import { SectionHeader } from '../SectionHeader';
 import { IMPORT_LIMITS } from './importLimits';
 import { IntroCard } from './IntroCard';
+
+const NEW_PHONE_STEPS = [
+  { name: 'export', icon: Upload },
+  { name: 'send', icon: Send },
+  { name: 'import', icon: FolderOpen },
+] as const;
 
 interface Props {
   onPickBackup: () => void;
@@ -37,6 +46,17 @@ export function ImportChoice({ onPickBackup, onPickWeightCsv }: Props) {
         />
       </ListCard>
       <SectionFootnote text={t('note')} />
+      <SectionHeader title={t('newPhone')} />
+      <ListCard>
+        {NEW_PHONE_STEPS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            leading={<IconTile icon={icon} color="textSecondary" />}
+            title={t(`newPhoneSteps.${name}.title`)}
+            subtitle={t(`newPhoneSteps.${name}.message`)}
+          />
+        ))}
+      </ListCard>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { SkippedRow } from '../../domain/weightCsv/weightCsvResult';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { data } from '../../i18n/en/data';
@@ -33,14 +34,21 @@ export function ImportFailure({ failure, onChooseAnother }: Props) {
         illustration={<IconTile icon={FileX} color="error" size={64} />}
         title={t('failedTitle')}
         message={t('failedMessage', { cause: causeText })}
-      />
-      {skippedRows.length > 0 && (
-        <ListCard>
-          {skippedRows.slice(0, MAX_EXAMPLE_ROW_COUNT).map(row => (
-            <SkippedCsvRow key={row.lineNumber} row={row} />
-          ))}
-        </ListCard>
-      )}
+      >
+        {skippedRows.length > 0 && (
+          <View style={styles.examples}>
+            <ListCard>
+              {skippedRows.slice(0, MAX_EXAMPLE_ROW_COUNT).map(row => (
+                <SkippedCsvRow key={row.lineNumber} row={row} />
+              ))}
+            </ListCard>
+          </View>
+        )}
+      </EmptyState>
     </ImportPage>
   );
 }
+
+const styles = StyleSheet.create({
+  examples: { alignSelf: 'stretch' },
+});

@@ -1,5 +1,4 @@
 import Award from 'lucide-react-native/icons/award';
-import Camera from 'lucide-react-native/icons/camera';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -14,7 +13,6 @@ import { SettingsRow } from '../settings/SettingsRow';
 const ROWS = [
   { kind: 'stepDays', icon: Footprints, color: 'primary' },
   { kind: 'meals', icon: Utensils, color: 'food' },
-  { kind: 'photos', icon: Camera, color: 'food' },
   { kind: 'workouts', icon: Dumbbell, color: 'primary' },
   { kind: 'weightEntries', icon: Weight, color: 'weight' },
   { kind: 'badges', icon: Award, color: 'achievement' },
@@ -22,7 +20,7 @@ const ROWS = [
 ] as const;
 
 interface Props {
-  counts: RecordCounts & { photos?: number };
+  counts: RecordCounts;
 }
 
 export function RecordCountsCard({ counts }: Props) {
@@ -30,20 +28,15 @@ export function RecordCountsCard({ counts }: Props) {
 
   return (
     <ListCard>
-      {ROWS.map(({ kind, icon, color }) => {
-        const count = counts[kind];
-        return (
-          count !== undefined && (
-            <SettingsRow
-              key={kind}
-              icon={icon}
-              color={color}
-              title={t(`data.records.${kind}`)}
-              value={formatNumber(count)}
-            />
-          )
-        );
-      })}
+      {ROWS.map(({ kind, icon, color }) => (
+        <SettingsRow
+          key={kind}
+          icon={icon}
+          color={color}
+          title={t(`data.records.${kind}`)}
+          value={formatNumber(counts[kind])}
+        />
+      ))}
     </ListCard>
   );
 }

@@ -1,13 +1,15 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Weight from 'lucide-react-native/icons/weight';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { WeightCsvOptions } from '../../domain/weightCsv/parseWeightCsv';
 import type { WeightCsvResult } from '../../domain/weightCsv/weightCsvResult';
 import { formatDate } from '../../i18n/formatDates';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { SectionFootnote } from '../SectionFootnote';
-import { IntroCard } from './IntroCard';
 
 const WEIGHT_UNITS = ['kg', 'lb'] as const;
 
@@ -22,11 +24,16 @@ export function WeightCsvQuestion({ question, onAnswer }: Props) {
 
   return (
     <>
-      <IntroCard
-        icon={question.option === 'unit' ? Weight : CalendarDays}
-        color="weight"
+      <EmptyState
+        illustration={
+          <Card isLarge tint="weight" style={styles.example}>
+            <AppText variant="title" color="weight" align="center">
+              {value}
+            </AppText>
+          </Card>
+        }
         title={t(`data.weights.${question.option}Question`)}
-        message={t(`data.weights.${question.option}Message`, { lineNumber, value })}
+        message={t(`data.weights.${question.option}Message`, { lineNumber })}
       />
       <ListCard>
         {question.option === 'unit'
@@ -51,3 +58,7 @@ export function WeightCsvQuestion({ question, onAnswer }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  example: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+});

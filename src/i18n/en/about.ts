@@ -2,12 +2,14 @@ export const about = {
   privacy: {
     title: 'Your data is yours',
     message: 'No location, no trackers, and nothing sold.',
+    terms: 'Terms of use',
   },
   calculations: {
-    title: 'Estimates, not measurements',
+    title: 'These are estimates',
     message:
-      "Stepmint is not a medical device and doesn't diagnose or treat anything. Ask a doctor before big changes to how you eat or exercise.",
+      'Stepmint is not a medical device. Ask a doctor before big changes to how you eat or exercise.',
     source: 'Source: {{source}}',
+    openSource: 'Read the source',
     topics: {
       distance: {
         title: 'Steps and distance',

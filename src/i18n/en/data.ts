@@ -2,7 +2,6 @@ export const data = {
   records: {
     stepDays: 'Days of steps',
     meals: 'Meals',
-    photos: 'Meal photos',
     workouts: 'Workouts',
     weightEntries: 'Weigh-ins',
     badges: 'Badges',
@@ -20,7 +19,7 @@ export const data = {
       archive: 'Packing the file',
     },
     percent: '{{percent}}%',
-    done: "Your export is ready. If you didn't save or send it, export again.",
+    done: "Export finished. If you didn't save or send the file, export again.",
     failed: "Couldn't create the export. Check that your phone has free space, then try again.",
   },
   import: {
@@ -33,6 +32,18 @@ export const data = {
     weightsMessage:
       'A CSV file with a date and a weight column, up to {{csvMb}} MB and {{csvLineCount, number}} lines.',
     note: 'Files are read on your phone and never uploaded.',
+    newPhone: 'Moving to a new phone',
+    newPhoneSteps: {
+      export: { title: 'Export on the old phone', message: "It's in Settings, under Your data." },
+      send: {
+        title: 'Send the file to this phone',
+        message: 'Use a cloud drive, a cable or nearby sharing.',
+      },
+      import: {
+        title: 'Choose it above',
+        message: 'Restore Premium and sign in to challenges afterwards.',
+      },
+    },
     readingTitle: 'Reading your file',
     readingMessage: 'A large file can take a little while.',
     chooseAnother: 'Choose another file',
@@ -62,6 +73,9 @@ export const data = {
   backup: {
     exportDate: 'Exported {{date}}',
     contents: 'In this backup',
+    photos_zero: 'No photos',
+    photos_one: 'With 1 photo',
+    photos_other: 'With {{count, number}} photos',
     missingPhotos_one: '1 photo is missing from the file. Its meal is imported without it.',
     missingPhotos_other:
       '{{count, number}} photos are missing from the file. Their meals are imported without them.',
@@ -75,9 +89,10 @@ export const data = {
   },
   weights: {
     unitQuestion: 'Kilograms or pounds?',
-    unitMessage: "The file doesn't say. Line {{lineNumber}} has the weight “{{value}}”.",
+    unitMessage: "Line {{lineNumber}} of your file has this weight, but it doesn't say the unit.",
     dateOrderQuestion: 'Which date is this?',
-    dateOrderMessage: 'Line {{lineNumber}} has “{{value}}”, which can be read in different ways.',
+    dateOrderMessage:
+      'Line {{lineNumber}} of your file has this date, which can be read in different ways.',
     dateOrders: { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' },
     questionNote: "Your answer applies to the whole file. You'll see a preview before saving.",
     changeAnswers: 'Change answers',
@@ -110,9 +125,8 @@ export const data = {
     done_other: '{{count, number}} weigh-ins imported',
   },
   deletion: {
-    title: 'Start from nothing',
-    message:
-      'Everything you logged is erased from this phone, and your challenge account from our server.',
+    title: 'Erase everything',
+    message: 'Your log leaves this phone, and your challenge account leaves our server.',
     deleted: 'What is deleted',
     deletedNote:
       'With your meal photos, profile, goals, reminders and your place in every challenge.',
@@ -121,7 +135,7 @@ export const data = {
     confirmTitle: 'Delete all data?',
     confirmMessage: "This can't be undone. Only a backup you've exported can bring it back.",
     confirm: 'Delete everything',
-    done: 'Your data was deleted from this phone',
+    done: 'Data deleted from this phone',
     failed: "Couldn't delete everything. Please try again.",
     pending:
       "Deleting your challenge account is still pending. We'll keep trying until our server can be reached.",

@@ -14,6 +14,8 @@ import { IntroCard } from '../../components/data/IntroCard';
 import { TopicCard } from '../../components/data/TopicCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { TextLink } from '../../components/TextLink';
+import { useDependencies } from '../../hooks/useDependencies';
 import { colors, radius, spacing } from '../../theme';
 
 const TOPICS = [
@@ -27,8 +29,15 @@ const TOPICS = [
   { name: 'statistics', icon: ChartNoAxesColumn, color: 'achievement' },
 ] as const;
 
+const SOURCE_URL_BY_TOPIC: Record<string, string> = {
+  workouts: 'https://doi.org/10.1249/MSS.0b013e31821ece12',
+  kcalTarget: 'https://doi.org/10.1093/ajcn/51.2.241',
+  weightTrend: 'https://www.fourmilab.ch/hackdiet/e4/signalnoise.html',
+};
+
 export function CalculationsScreen() {
   const { t } = useTranslation();
+  const { links } = useDependencies();
 
   return (
     <Screen header={<ScreenHeader title={t('settings.calculations')} />}>
@@ -39,6 +48,7 @@ export function CalculationsScreen() {
       />
       {TOPICS.map(({ name, icon, color }) => {
         const topic = t(`about.calculations.topics.${name}`, { returnObjects: true });
+        const sourceUrl = SOURCE_URL_BY_TOPIC[name];
         return (
           <TopicCard key={name} icon={icon} color={color} title={topic.title}>
             <View style={styles.formula}>
@@ -50,6 +60,13 @@ export function CalculationsScreen() {
             <AppText variant="caption" color="textTertiary">
               {t('about.calculations.source', { source: topic.source })}
             </AppText>
+            {sourceUrl && (
+              <TextLink
+                label={t('about.calculations.openSource')}
+                color={color}
+                onPress={() => links.openUrl(sourceUrl)}
+              />
+            )}
           </TopicCard>
         );
       })}

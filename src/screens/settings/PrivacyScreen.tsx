@@ -13,6 +13,8 @@ import { IntroCard } from '../../components/data/IntroCard';
 import { TopicCard } from '../../components/data/TopicCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { TextLink } from '../../components/TextLink';
+import { useDependencies } from '../../hooks/useDependencies';
 
 /** In the order of the statement's sections. */
 const SECTION_ICONS = [
@@ -28,6 +30,7 @@ const DEFAULT_ICON = { icon: ShieldCheck, color: 'primary' } as const;
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
+  const { apiUrl, links } = useDependencies();
 
   return (
     <Screen header={<ScreenHeader title={t('settings.privacy')} />}>
@@ -45,6 +48,7 @@ export function PrivacyScreen() {
           ))}
         </TopicCard>
       ))}
+      <TextLink label={t('about.privacy.terms')} onPress={() => links.openUrl(`${apiUrl}/terms`)} />
     </Screen>
   );
 }

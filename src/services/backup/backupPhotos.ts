@@ -2,7 +2,10 @@ import { type Meal, PHOTO_DIRECTORY } from '../../domain/meals';
 import type { FileStorage } from '../../platform/files';
 
 /** Returns the `photoPath` by which a meal refers to each file in `photoDirectory`. */
-export async function listPhotoPaths(files: FileStorage, photoDirectory: string): Promise<Set<string>> {
+export async function listPhotoPaths(
+  files: FileStorage,
+  photoDirectory: string,
+): Promise<Set<string>> {
   const photos = await files.listFiles(photoDirectory);
   return new Set(photos.map(({ name }) => `${PHOTO_DIRECTORY}/${name}`));
 }

@@ -10,8 +10,8 @@ import { createCsvFiles } from '../../domain/backup/createCsvFiles';
 import { toLocalDate } from '../../domain/dates';
 import { PHOTO_DIRECTORY } from '../../domain/meals';
 import type { Dependencies } from '../../platform/dependencies';
-import { readSettings } from './backupSettings';
 import { detachMissingPhotos } from './backupPhotos';
+import { readSettings } from './backupSettings';
 import { EXPORT_DIRECTORY, TRANSFER_LOCK } from './transferFiles';
 
 const CONTENT_DIRECTORY = `${EXPORT_DIRECTORY}/content`;

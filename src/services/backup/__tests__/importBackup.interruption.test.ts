@@ -63,13 +63,16 @@ it.each([
 it.each([
   ['before it commits', []],
   ['before it restores the settings', ['photos/meal-1.jpg']],
-])('keeps only the photos of stored meals when the import stops %s', async (interruptionName, paths) => {
-  const dependencies = await interruptImport(interruptionName);
+])(
+  'keeps only the photos of stored meals when the import stops %s',
+  async (interruptionName, paths) => {
+    const dependencies = await interruptImport(interruptionName);
 
-  await deleteImportFiles(dependencies);
+    await deleteImportFiles(dependencies);
 
-  expect([...dependencies.files.bytesByPath.keys()]).toEqual(paths);
-});
+    expect([...dependencies.files.bytesByPath.keys()]).toEqual(paths);
+  },
+);
 
 describe.each(Object.keys(INTERRUPTIONS))('when the import stops %s', interruptionName => {
   it('stays in onboarding', async () => {
