@@ -84,6 +84,8 @@ export const {
   useGetFoodDayQuery,
   useGetItemSuggestionsQuery,
   useGetRemainingAnalysisCountQuery,
+  useLazyFindMealQuery,
+  useLazyGetRemainingAnalysisCountQuery,
   useRemoveMealItemMutation,
   useRetryMealAnalysisMutation,
   useSaveMealMutation,

@@ -6,7 +6,8 @@ import type { LocalDate } from '../../../domain/dates';
 import { EMPTY_ITEM } from '../../../domain/meals';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import type { PhotoOrigin } from '../../../platform/photoPicker';
-import { useIsOnline, useIsPremium } from '../../../store/hooks';
+import { useLazyGetRemainingAnalysisCountQuery } from '../../../store/endpoints/mealEndpoints';
+import { useIsOnline, useIsPremium, useToday } from '../../../store/hooks';
 import { colors, spacing } from '../../../theme';
 import { AppText } from '../../AppText';
 import { Card } from '../../Card';
@@ -26,12 +27,16 @@ export function PhotoSourceCards({ date, manualMealId }: Props) {
   const isOnline = useIsOnline();
   const isPremium = useIsPremium();
   const remainingCount = useRemainingAnalysisCount();
+  const today = useToday();
+  const [readRemainingCount] = useLazyGetRemainingAnalysisCountQuery();
   const runWithPremium = usePremiumGate();
   const { capturePhoto, pickFailure, hasSaveFailed } = useMealPhotoCapture(date);
 
-  function requestPhoto(origin: PhotoOrigin) {
+  async function requestPhoto(origin: PhotoOrigin) {
     Keyboard.dismiss();
-    if (remainingCount === 0) {
+    // The tap can come before `remainingCount` has loaded.
+    const { data: currentCount } = await readRemainingCount(today);
+    if (currentCount === 0) {
       const manualEntry = { mealId: manualMealId, date, addedItems: [EMPTY_ITEM] };
       runWithPremium({ reason: 'scans', manualEntry }, () => capturePhoto(origin));
     } else {
