@@ -49,9 +49,9 @@ export const about = {
       },
       food: {
         title: 'Food',
-        formula: 'kcal = grams × kcal per 100 g ÷ 100',
+        formula: 'kcal = grams × kcal per gram',
         explanation:
-          'Foods you search for use this table, and protein, carbs and fat scale the same way. Photo results are AI estimates, so check the portions.',
+          'Foods you search for use the USDA table, and protein, carbs and fat scale the same way. Photo results are AI estimates, so check the portions.',
         source:
           'U.S. Department of Agriculture, Agricultural Research Service, USDA National Nutrient Database for Standard Reference, Release 28.',
       },

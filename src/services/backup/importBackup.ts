@@ -18,7 +18,7 @@ export function importBackup(
   const { files, locks } = dependencies;
   return locks.runExclusive(TRANSFER_LOCK, async () => {
     const { records, settings } = await readExtractedBackup(files);
-    // The lock keeps the copied photos from being deleted as orphans before their meals commit.
+    // A copied photo has no meal until the commit, so nothing may delete photos meanwhile.
     await locks.runExclusive('photos', () => mergeRecords(dependencies, records));
     // An empty update gives today this phone's step goal instead of the backup's.
     return shouldRestoreSettings
