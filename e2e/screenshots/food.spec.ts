@@ -12,6 +12,7 @@ import {
 
 async function captureWithText(page, text, name) {
   await expect(getVisibleText(page, text).last()).toBeVisible();
+  await expect(getVisibleText(page, /^Photo saved/)).toBeHidden();
   await captureState(page, name);
 }
 

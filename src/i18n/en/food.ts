@@ -118,12 +118,11 @@ export const food = {
     addItem: 'Add item',
     noItems: 'Add at least one item to save this meal.',
     invalidItems: 'Check the marked fields to save this meal.',
-    eatenAt: 'When did you eat it?',
+    eatenAt: 'Eaten',
     save: 'Save meal',
   },
   photo: {
     camera: {
-      label: 'Camera',
       failed: "Couldn't take a photo. Try again, or choose one from your gallery.",
       deniedTitle: 'Camera access is off',
       deniedMessage: 'Allow it in Settings, or choose a photo from your gallery.',

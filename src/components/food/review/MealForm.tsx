@@ -8,14 +8,15 @@ import { formatKcal } from '../../../i18n/formatNumbers';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useSaveMealMutation } from '../../../store/endpoints/mealEndpoints';
 import { Button } from '../../Button';
+import { DateAndTimeRow } from '../../DateAndTimeRow';
 import { DiscardGuard } from '../../DiscardGuard';
+import { ListCard } from '../../ListCard';
 import { Notice } from '../../Notice';
 import { Screen } from '../../Screen';
 import { ScreenHeader } from '../../ScreenHeader';
 import { DeleteMealButton } from '../DeleteMealButton';
 import { MealPhoto } from '../MealPhoto';
 import { useMealUndo } from '../useMealUndo';
-import { EatenAtRow } from './EatenAtRow';
 import { ItemsCard } from './ItemsCard';
 import { NutritionCard } from './NutritionCard';
 import { useMealForm } from './useMealForm';
@@ -80,7 +81,14 @@ export function MealForm({ initialMeal, addedItems, isNewPhoto }: Props) {
       )}
       <NutritionCard meal={meal} />
       <ItemsCard form={form} />
-      <EatenAtRow meal={meal} onChange={form.setPickedAtMs} />
+      <ListCard>
+        <DateAndTimeRow
+          title={t('food.review.eatenAt')}
+          date={meal.date}
+          valueMs={meal.eatenAtMs}
+          onChange={form.setPickedAtMs}
+        />
+      </ListCard>
       <DiscardGuard
         hasUnsavedChanges={isNewPhoto || form.hasUnsavedChanges}
         isSavedRef={isSavedRef}
