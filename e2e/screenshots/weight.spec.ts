@@ -73,7 +73,7 @@ test('log, replace, edit, Undo and the target editor', async ({ page }) => {
 });
 
 test('ten years in pounds, with a selected point', async ({ page }) => {
-  await openApp(page, { scenario: 'ten-years', region: 'US' });
+  await openApp(page, { scenario: 'ten-years', region: 'US', 'no-save': '' });
   await openWeight(page);
   await selectWeightPeriod(page, 'All');
   await expect(getVisibleText(page, /^Since/)).toBeVisible();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { colors } from '../../theme';
 import { ChartTooltip } from './ChartTooltip';
 import { type ChartMark, useChartInspection } from './useChartInspection';
 import type { ChartLayout } from './useChartLayout';
@@ -36,6 +37,9 @@ export function ChartFrame({ layout, summary, marks, children }: Props) {
       >
         {layout.plotWidth > 0 && (
           <View style={styles.content}>
+            {selectedMark && (
+              <View style={[styles.cursor, { left: selectedMark.x, height: layout.plotBottom }]} />
+            )}
             {children}
             {selectedMark && <ChartTooltip layout={layout} mark={selectedMark} />}
           </View>
@@ -47,4 +51,5 @@ export function ChartFrame({ layout, summary, marks, children }: Props) {
 
 const styles = StyleSheet.create({
   content: { flex: 1, pointerEvents: 'none' },
+  cursor: { position: 'absolute', width: 1, marginLeft: -0.5, backgroundColor: colors.neutral },
 });

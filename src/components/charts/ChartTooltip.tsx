@@ -31,7 +31,6 @@ export function ChartTooltip({ layout, mark }: Props) {
 
   return (
     <>
-      <View style={[styles.cursor, { left: mark.x, height: layout.plotBottom }]} />
       <View style={[styles.marker, { left: mark.x, top: mark.y }]} />
       <View
         onLayout={event => setSize(event.nativeEvent.layout)}
@@ -47,7 +46,6 @@ export function ChartTooltip({ layout, mark }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cursor: { position: 'absolute', width: 1, marginLeft: -0.5, backgroundColor: colors.neutral },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,

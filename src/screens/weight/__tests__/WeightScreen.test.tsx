@@ -59,6 +59,14 @@ it('hides the trend from a free user', async () => {
   expect(screen.queryByText(/trend/)).toBeNull();
 });
 
+it('shows the trend to a Premium user', async () => {
+  const { billing } = await openWeight({ '2027-01-07': 80, '2027-01-08': 70 });
+
+  await runAndSettle(() => billing.setActivePlan('monthly'));
+
+  expect(await screen.findByText('Today · trend 79.0 kg')).toBeOnTheScreen();
+});
+
 it('opens the log sheet for a second reminder while the screen is open', async () => {
   const { notifier } = await startWithWeights({ '2027-01-07': 75.4 });
   await runAndSettle(() => notifier.pressNotification('logWeight'));
