@@ -36,17 +36,23 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 
 export function walkSteps(page: Page, stepCount: number) {
   return page.evaluate(count => {
-    const { clock, stepSource } = window.previewPhone.fakes;
+    const { clock, stepSource } = window.previewPhone!.fakes;
     stepSource.addSteps(count, clock.getNowMs());
   }, stepCount);
 }
 
 export function advanceClock(page: Page, durationMs: number) {
-  return page.evaluate(duration => window.previewPhone.fakes.clock.advanceBy(duration), durationMs);
+  return page.evaluate(
+    duration => window.previewPhone!.fakes.clock.advanceBy(duration),
+    durationMs,
+  );
 }
 
 export function setOnline(page: Page, isOnline: boolean) {
-  return page.evaluate(value => window.previewPhone.fakes.networkStatus.setOnline(value), isOnline);
+  return page.evaluate(
+    value => window.previewPhone!.fakes.networkStatus.setOnline(value),
+    isOnline,
+  );
 }
 
 /** Changes the permission as the system's Settings app does, and returns to the app. */
@@ -57,10 +63,10 @@ export function setPermissionStatus(
 ) {
   return page.evaluate(
     ([name, permissionStatus]) => {
-      const { fakes } = window.previewPhone;
-      fakes[name].state.permissionStatus = permissionStatus;
+      const { fakes } = window.previewPhone!;
+      Object.assign(fakes[name].state, { permissionStatus });
       fakes.appLifecycle.setForeground(true);
     },
-    [fakeName, status],
+    [fakeName, status] as const,
   );
 }

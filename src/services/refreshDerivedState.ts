@@ -9,11 +9,8 @@ export function refreshDerivedState(dependencies: Dependencies): Promise<void> {
   return dependencies.locks.runExclusive('derivedState', async () => {
     const { isOnboarded } = await getProfile(dependencies);
     if (isOnboarded) {
-      await Promise.all([
-        awardBadges(dependencies),
-        writeWidgetSnapshot(dependencies),
-        rescheduleReminders(dependencies),
-      ]);
+      await awardBadges(dependencies);
+      await Promise.all([writeWidgetSnapshot(dependencies), rescheduleReminders(dependencies)]);
     }
   });
 }

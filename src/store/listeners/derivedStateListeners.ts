@@ -14,8 +14,11 @@ export function addDerivedStateListeners(startListening: StartListening): void {
   startListening({
     predicate: action => isRefreshEvent(action) || isFulfilledMutation(action),
     async effect(_, { dispatch, extra, pause }) {
-      await pause(refreshDerivedState(extra));
+      const refresh = refreshDerivedState(extra);
+      // A badge is shown even when the widget or a reminder failed. That error is thrown afterwards.
+      await pause(Promise.allSettled([refresh]));
       dispatch(localApi.util.invalidateTags(['Badges', 'Reminders']));
+      await refresh;
     },
   });
 
