@@ -1,8 +1,12 @@
 import type { Challenge, DailySteps, Participant } from '../../contract/challenges';
 import { sumBy } from '../utils/math';
-import { countDaysBetween, type DateRange, type LocalDate, shiftDate } from './dates';
-
-const DAYS_PER_WEEK = 7;
+import {
+  DAYS_PER_WEEK,
+  countDaysBetween,
+  type DateRange,
+  type LocalDate,
+  shiftDate,
+} from './dates';
 
 type ChallengeStatus = 'upcoming' | 'active' | 'ended';
 

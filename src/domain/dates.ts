@@ -8,6 +8,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAYS_PER_WEEK = 7;
 
 /** A calendar date as `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;

@@ -1,11 +1,10 @@
-import { countDaysBetween, type LocalDate, shiftDate } from './dates';
+import { DAYS_PER_WEEK, countDaysBetween, type LocalDate, shiftDate } from './dates';
 import { type DatedWeight, isTargetReached, type WeightTarget } from './weight';
 
 /** A weight from this many days earlier makes up less than 0.01% of the trend. */
 export const TREND_WINDOW_DAY_COUNT = 90;
 
 const SMOOTHING_FACTOR = 0.1;
-const DAYS_PER_WEEK = 7;
 const MIN_RATE_DAY_COUNT = 7;
 const FORECAST_DAY_COUNT = 14;
 const MAX_ENTRY_AGE_DAYS = 30;

@@ -50,7 +50,12 @@ export function RootStack() {
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="Goals" component={GoalsScreen} />
-            <Stack.Screen name="Weight" component={WeightScreen} />
+            {/* iOS 26 swipes back from anywhere, which would take the drag from the chart. */}
+            <Stack.Screen
+              name="Weight"
+              component={WeightScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="AnalyseMeal" component={AnalyseMealScreen} />
             <Stack.Screen name="ReviewMeal" component={ReviewMealScreen} />
             <Stack.Screen name="Challenges" component={ChallengesScreen} />

@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import {
+  DAYS_PER_WEEK,
   countDaysBetween,
   type DateRange,
   listDates,
@@ -11,7 +12,6 @@ import { formatDate } from '../../i18n/formatDates';
 import { formatNumber } from '../../i18n/formatNumbers';
 
 const INTERVAL_COUNT = 3;
-const DAYS_PER_WEEK = 7;
 const DAYS_PER_YEAR = 365;
 
 /** Returns evenly spaced multiples of `tickUnit` that enclose `min` and `max`: at least two. */

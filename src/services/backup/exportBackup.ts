@@ -46,7 +46,7 @@ export async function exportBackup(
   await locks.runExclusive(TRANSFER_LOCK, async () => {
     try {
       await files.deletePath(EXPORT_DIRECTORY);
-      await locks.runExclusive('photos', () => writeContent(dependencies, reportProgress));
+      await writeContent(dependencies, reportProgress);
       reportProgress('archive', 0);
       await archiver.createZip(CONTENT_DIRECTORY, zipPath, fraction =>
         reportProgress('archive', fraction),

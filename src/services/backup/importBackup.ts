@@ -19,7 +19,7 @@ export function importBackup(
   return locks.runExclusive(TRANSFER_LOCK, async () => {
     const { records, settings } = await readExtractedBackup(files);
     // A copied photo has no meal until the commit, so nothing may delete photos meanwhile.
-    await locks.runExclusive('photos', () => mergeRecords(dependencies, records));
+    await mergeRecords(dependencies, records);
     // An empty update gives today this phone's step goal instead of the backup's.
     return shouldRestoreSettings
       ? restoreSettings(dependencies, settings)

@@ -41,7 +41,7 @@ async function deleteLocalData(dependencies: Dependencies): Promise<void> {
   });
   await stepSource.pruneHistory(nowMs);
 
-  await locks.runExclusive('photos', () => files.deletePath(PHOTO_DIRECTORY));
+  await files.deletePath(PHOTO_DIRECTORY);
   await cancelReminders(dependencies);
   await widgetWriter.clearSnapshot();
   await deleteStoredValues(storage);
