@@ -95,7 +95,7 @@ test.describe('photo', () => {
 
   test('camera denied', async ({ page }) => {
     await page.evaluate(() => {
-      window.previewPhone.fakes.photoPicker.isCameraAllowed = false;
+      window.previewPhone.photoPicker.isCameraAllowed = false;
     });
     await pressButton(page, 'Take photo');
     await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();

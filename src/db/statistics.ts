@@ -1,6 +1,8 @@
-import type { DateRange, LocalDate } from '../domain/dates';
+import { type DateRange, getTrailingRange, type LocalDate, shiftDate } from '../domain/dates';
 import type { HistoryMetric } from '../domain/history';
 import type { SqlExecutor } from '../platform/database';
+
+const EPOCH_DATE: LocalDate = '1970-01-01';
 
 type FirstDates = Record<HistoryMetric, LocalDate | null>;
 
@@ -21,12 +23,31 @@ export async function findFirstDates(executor: SqlExecutor): Promise<FirstDates>
 
 /** Returns the longest run of consecutive goal days. Of equal runs, it returns the latest. */
 export async function findBestStreak(executor: SqlExecutor): Promise<Streak | null> {
-  // Consecutive goal days have the same difference between day number and row number.
-  const [streak] = await executor.execute<Streak>(
-    `SELECT min(date) AS startDate, max(date) AS endDate, count(*) AS dayCount
-     FROM (SELECT date, julianday(date) - row_number() OVER (ORDER BY date) AS streak_key
-           FROM step_days WHERE step_count >= step_goal)
-     GROUP BY streak_key ORDER BY dayCount DESC, endDate DESC LIMIT 1`,
+  const dayNumbers = await listGoalDayNumbers(executor);
+  if (dayNumbers.length === 0) {
+    return null;
+  }
+
+  let best = { endDayNumber: 0, dayCount: 0 };
+  let dayCount = 0;
+  dayNumbers.forEach((dayNumber, index) => {
+    dayCount = dayNumbers[index - 1] === dayNumber - 1 ? dayCount + 1 : 1;
+    if (dayCount >= best.dayCount) {
+      best = { endDayNumber: dayNumber, dayCount };
+    }
+  });
+  const endDate = shiftDate(EPOCH_DATE, best.endDayNumber);
+  return { ...getTrailingRange(endDate, best.dayCount), dayCount: best.dayCount };
+}
+
+/**
+ * Returns every goal day as its number of days since `EPOCH_DATE`, in ascending order. For ten
+ * years, one array of integers is several times faster than a window function over the rows.
+ */
+async function listGoalDayNumbers(executor: SqlExecutor): Promise<number[]> {
+  const [row] = await executor.execute<{ day_numbers_json: string }>(
+    `SELECT json_group_array(unixepoch(date) / 86400) AS day_numbers_json
+     FROM (SELECT date FROM step_days WHERE step_count >= step_goal ORDER BY date)`,
   );
-  return streak ?? null;
+  return JSON.parse(row?.day_numbers_json ?? '[]');
 }

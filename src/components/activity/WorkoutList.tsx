@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { getWeekRange } from '../../domain/dates';
 import type { WorkoutWeek } from '../../domain/workouts';
@@ -8,7 +9,6 @@ import { useDeleteWorkout } from './useDeleteWorkout';
 import { WeekHeader } from './WeekHeader';
 import { WeekSummaryCard } from './WeekSummaryCard';
 import { WorkoutRow } from './WorkoutRow';
-import type { ReactElement } from 'react';
 
 interface Props {
   weeks: WorkoutWeek[];

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  equalWidth: { flexBasis: 0 },
+  equalWidth: { flexBasis: 0, paddingHorizontal: 0 },
   selectedOption: { backgroundColor: colors.primary },
 });

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { convertFromKg } from '../../domain/units';
 import { formatShortDate } from '../../i18n/formatDates';
-import { formatWeight, formatWeightValue } from '../../i18n/formatNumbers';
+import { formatWeight } from '../../i18n/formatNumbers';
+import { formatSignedChange } from '../../i18n/formatWeightChange';
 import { useGetWeightForecastQuery } from '../../store/endpoints/weightEndpoints';
 import { useProfile, useToday } from '../../store/hooks';
 import { InsightPanel } from './InsightPanel';
@@ -15,14 +17,6 @@ export function WeightTrendPanel() {
   const forecastQuery = useGetWeightForecastQuery(today);
   const forecast = forecastQuery.data;
 
-  function formatChange(changeKg: number): string {
-    const value = formatWeightValue(Math.abs(changeKg), weightUnit);
-    if (value === formatWeightValue(0, weightUnit)) {
-      return value;
-    }
-    return t(changeKg < 0 ? 'history.insights.loss' : 'history.insights.gain', { value });
-  }
-
   return (
     <InsightPanel
       title={t('history.insights.panels.weightTrend')}
@@ -33,7 +27,9 @@ export function WeightTrendPanel() {
     >
       {forecast && forecast.kgPerWeek !== null && forecast.trendKg !== null && (
         <InsightValue
-          value={formatChange(forecast.kgPerWeek)}
+          value={formatSignedChange(
+            Number(convertFromKg(forecast.kgPerWeek, weightUnit).toFixed(1)),
+          )}
           unit={t('history.insights.perWeek', { unit: t(`units.${weightUnit}`) })}
           caption={
             forecast.targetDate === null

@@ -63,8 +63,6 @@ export const history = {
     patternSummary: 'Weekday averages. Highest: {{weekday}}, {{value}}.',
     noPattern: 'Appears after {{dayCount}} days of records',
     perWeek: '{{unit}} a week',
-    gain: '+{{value}}',
-    loss: '−{{value}}',
     targetDate: 'Target around {{date}}',
     trendWeight: 'Trend weight {{weight}}',
     noTrend: 'Appears after a week of weigh-ins',

@@ -40,9 +40,10 @@ export async function getMetricInsights(
   const averageStartDate = shiftDate(today, -AVERAGE_DAY_COUNT);
   const recentDays = days.filter(day => day.date >= averageStartDate);
 
+  const weekdays = days.map(day => toStartOfDay(day.date).getDay());
   const weekdayAverages = listDates(getWeekRange(today, weekStartDay)).map(date => {
     const weekday = toStartOfDay(date).getDay();
-    const matchingDays = days.filter(day => toStartOfDay(day.date).getDay() === weekday);
+    const matchingDays = days.filter((_, index) => weekdays[index] === weekday);
     return { date, average: calculateDailyAverage(matchingDays, today) };
   });
 
