@@ -10,7 +10,9 @@ const LAYOUT_DELAY_MS = 300;
 
 /** Writes `screenshots/<size>/<name>.png` for both phones, and fails on a serious axe violation. */
 export async function captureState(page: Page, name: string) {
-  await expect(page.getByLabel('Loading', { exact: true }).first()).not.toBeInViewport();
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading', exact: true }).first(),
+  ).not.toBeInViewport();
   const session = await page.context().newCDPSession(page);
   for (const { width, height, insets } of PHONES) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });

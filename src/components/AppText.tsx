@@ -1,7 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type ColorName, colors, type TextVariant, textVariants } from '../theme';
-
-const MAX_FONT_SCALE = 2;
+import { type ColorName, colors, MAX_FONT_SCALE, type TextVariant, textVariants } from '../theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -24,6 +22,7 @@ export function AppText({
         textVariants[variant],
         { color: colors[color], textAlign: align },
         style,
+        textProps.adjustsFontSizeToFit && styles.fittedText,
       ]}
       {...textProps}
     />
@@ -32,4 +31,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks the font but not a fixed line height, and so can shrink it to its minimum.
+  fittedText: { lineHeight: undefined },
 });

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -30,6 +32,8 @@ interface Props {
 export function BottomSheet({ title, isTitleHidden = false, message, onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A notification or link can push a screen over the one that holds the sheet.
+  const isFocused = useIsFocused();
   const progress = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -43,39 +47,46 @@ export function BottomSheet({ title, isTitleHidden = false, message, onClose, ch
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={() => onClose()}
     >
-      <Animated.View style={[styles.backdrop, backdropStyle]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Pressable
-          role="button"
-          aria-label={t('common.dismiss')}
-          onPress={() => onClose()}
-          style={[styles.dismissArea, { minHeight: insets.top + sizes.touchTarget }]}
-        />
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
-          <View style={styles.handle} />
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-          >
-            {!isTitleHidden && (
-              <View style={styles.heading}>
-                <AppText role="heading" variant="heading">
-                  {title}
-                </AppText>
-                {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-              </View>
-            )}
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      {/* On Android a modal is a separate window, which needs its own gesture root. */}
+      <GestureHandlerRootView>
+        <Animated.View style={[styles.backdrop, backdropStyle]} />
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Pressable
+            role="button"
+            aria-label={t('common.dismiss')}
+            onPress={() => onClose()}
+            style={[styles.dismissArea, { minHeight: insets.top + sizes.touchTarget }]}
+          />
+          <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
+            <View style={styles.handle} />
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.md },
+              ]}
+            >
+              {!isTitleHidden && (
+                <View style={styles.heading}>
+                  <AppText role="heading" variant="heading">
+                    {title}
+                  </AppText>
+                  {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+                </View>
+              )}
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

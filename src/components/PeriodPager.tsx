@@ -25,7 +25,12 @@ export function PeriodPager({ label, hasPrevious, hasNext, onPage }: Props) {
         isDisabled={!hasPrevious}
         onPress={() => onPage(-1)}
       />
-      <AppText aria-live="polite" variant="bodyStrong" align="center" style={styles.label}>
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="bodyStrong"
+        align="center"
+        style={styles.label}
+      >
         {label}
       </AppText>
       <IconButton

@@ -7,7 +7,8 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { colors, radius, spacing, textVariants } from '../theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { colors, MAX_FONT_SCALE, radius, spacing, textVariants } from '../theme';
 import { AppText } from './AppText';
 
 interface Props extends Omit<TextInputProps, 'style'> {
@@ -41,6 +42,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const hasError = Boolean(error);
   const message = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>
@@ -54,7 +56,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={message}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.ringStart}
           onFocus={event => {
@@ -71,7 +73,7 @@ export function TextField({
         {unit !== undefined && <AppText color="textTertiary">{unit}</AppText>}
       </View>
       {message !== undefined && !isMessageHidden && (
-        <AppText aria-live="polite" variant="caption" color={hasError ? 'error' : 'textTertiary'}>
+        <AppText variant="caption" color={hasError ? 'error' : 'textTertiary'}>
           {message}
         </AppText>
       )}

@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate } from '../domain/dates';
-import type { WeightEntry } from '../domain/weight';
+import type { WeightEntry, WeightTarget } from '../domain/weight';
 import type { SqlExecutor } from '../platform/database';
 
 export interface ListedWeightEntry extends WeightEntry {
@@ -71,6 +71,18 @@ export function sampleWeightEntries(
      ORDER BY date`,
     [sampleCount - 1],
   );
+}
+
+/** Returns the date of the first entry, since the target was set, that is at or past it. */
+export async function findTargetReachedDate(
+  executor: SqlExecutor,
+  { targetKg, startKg, startDate }: WeightTarget,
+): Promise<LocalDate | null> {
+  const [row] = await executor.execute<{ date: LocalDate }>(
+    'SELECT date FROM weight_entries WHERE date >= ? AND (kg - ?) * ? >= 0 ORDER BY date LIMIT 1',
+    [startDate, targetKg, targetKg > startKg ? 1 : -1],
+  );
+  return row?.date ?? null;
 }
 
 /** An entry replaces the stored entries that have its id or its date. */

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message`. iOS has no live regions. */
-export function useAnnouncement(message: string): void {
+/** Has the screen reader speak `message` when it appears or changes. iOS has no live regions. */
+export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }

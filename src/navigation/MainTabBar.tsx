@@ -4,7 +4,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppPressable } from '../components/AppPressable';
 import { AppText } from '../components/AppText';
 import { colors, sizes, spacing } from '../theme';
@@ -16,6 +16,9 @@ const TABS = [
   { name: 'History', Icon: ChartNoAxesColumn },
 ] as const;
 
+/** iOS has no trait for the tab role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
 
@@ -24,10 +27,12 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
       {TABS.map(({ name, Icon }) => {
         const isSelected = state.routeNames[state.index] === name;
         const color = isSelected ? 'primary' : 'textTertiary';
+        const label = t(`common.tabs.${name}`);
         return (
           <AppPressable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
+            aria-label={TAB_ROLE === 'tab' ? label : t('common.tabLabel', { label })}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
@@ -39,7 +44,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
               maxFontSizeMultiplier={1.5}
               style={styles.label}
             >
-              {t(`common.tabs.${name}`)}
+              {label}
             </AppText>
           </AppPressable>
         );

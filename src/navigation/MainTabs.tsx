@@ -1,5 +1,4 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { BadgeCelebration } from '../components/goals/BadgeCelebration';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { FoodScreen } from '../screens/food/FoodScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
@@ -20,14 +19,11 @@ export function MainTabs() {
   usePendingInvite();
 
   return (
-    <>
-      <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-        <Tabs.Screen name="Today" component={TodayScreen} />
-        <Tabs.Screen name="Food" component={FoodScreen} />
-        <Tabs.Screen name="Activity" component={ActivityScreen} />
-        <Tabs.Screen name="History" component={HistoryScreen} />
-      </Tabs.Navigator>
-      <BadgeCelebration />
-    </>
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Food" component={FoodScreen} />
+      <Tabs.Screen name="Activity" component={ActivityScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
+    </Tabs.Navigator>
   );
 }

@@ -1,5 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { BadgeCelebration } from '../components/goals/BadgeCelebration';
 import { WorkoutFormScreen } from '../screens/activity/WorkoutFormScreen';
 import { ChallengeDetailScreen } from '../screens/challenges/ChallengeDetailScreen';
 import { ChallengesScreen } from '../screens/challenges/ChallengesScreen';
@@ -40,6 +42,16 @@ const navigationTheme = {
   colors: { ...DarkTheme.colors, background: colors.background },
 };
 
+/** A new badge is celebrated on the screens where it can be earned, and never over a form. */
+function renderWithCelebration({ children }: { children: ReactElement }) {
+  return (
+    <>
+      {children}
+      <BadgeCelebration />
+    </>
+  );
+}
+
 export function RootStack() {
   const isOnboarded = useAppSelector(state => state.profile.isOnboarded);
 
@@ -48,18 +60,20 @@ export function RootStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isOnboarded ? (
           <>
-            <Stack.Screen name="Tabs" component={MainTabs} />
-            <Stack.Screen name="Goals" component={GoalsScreen} />
-            {/* iOS 26 swipes back from anywhere, which would take the drag from the chart. */}
-            <Stack.Screen
-              name="Weight"
-              component={WeightScreen}
-              options={{ fullScreenGestureEnabled: false }}
-            />
+            <Stack.Group screenLayout={renderWithCelebration}>
+              <Stack.Screen name="Tabs" component={MainTabs} />
+              <Stack.Screen name="Goals" component={GoalsScreen} />
+              {/* iOS 26 swipes back from anywhere, which would take the drag from the chart. */}
+              <Stack.Screen
+                name="Weight"
+                component={WeightScreen}
+                options={{ fullScreenGestureEnabled: false }}
+              />
+              <Stack.Screen name="Challenges" component={ChallengesScreen} />
+              <Stack.Screen name="ChallengeDetail" component={ChallengeDetailScreen} />
+            </Stack.Group>
             <Stack.Screen name="AnalyseMeal" component={AnalyseMealScreen} />
             <Stack.Screen name="ReviewMeal" component={ReviewMealScreen} />
-            <Stack.Screen name="Challenges" component={ChallengesScreen} />
-            <Stack.Screen name="ChallengeDetail" component={ChallengeDetailScreen} />
             <Stack.Screen name="Coach" component={CoachScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />

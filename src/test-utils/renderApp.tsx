@@ -46,7 +46,7 @@ export function pressButton(name: string | RegExp) {
 }
 
 export function openTab(name: string) {
-  return pressElement('tab', name);
+  return pressButton(`${name} tab`);
 }
 
 /** Replaces the text of the field with this label. */

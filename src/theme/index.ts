@@ -1,3 +1,3 @@
 export { colors, getTint, type ColorName } from './colors';
 export { radius, sizes, spacing } from './layout';
-export { textVariants, type TextVariant } from './typography';
+export { MAX_FONT_SCALE, textVariants, type TextVariant } from './typography';

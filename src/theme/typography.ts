@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+export const MAX_FONT_SCALE = 2;
+
 export const textVariants = {
   display: { fontSize: 46, lineHeight: 52, fontWeight: '700', letterSpacing: -1 },
   largeTitle: { fontSize: 34, lineHeight: 40, fontWeight: '700', letterSpacing: -0.6 },

@@ -7,8 +7,6 @@ import { FakeCoachClient } from './FakeCoachClient';
 import { FakeMotivationClient } from './FakeMotivationClient';
 import { FakeSupportClient } from './FakeSupportClient';
 
-export type FakeApiClients = ReturnType<typeof createFakeApiClients>;
-
 /**
  * To seed a signed-in user with a challenge:
  *

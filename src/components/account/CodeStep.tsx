@@ -1,7 +1,7 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   parseSignInCode,
   SIGN_IN_CODE_LENGTH,
@@ -42,6 +42,7 @@ export function CodeStep({ header, email, onChangeEmail }: Props) {
     if (code === null) {
       setFieldError(t('account.code.incomplete', { length: SIGN_IN_CODE_LENGTH }));
     } else if (!isSigningIn) {
+      Keyboard.dismiss();
       resendRequest.reset();
       const { error } = await signIn({ email, code });
       setFieldError(error?.code === 'invalid_code' ? t('account.code.refused') : null);
@@ -94,6 +95,7 @@ export function CodeStep({ header, email, onChangeEmail }: Props) {
           value={text}
           error={fieldError}
           onChangeText={changeText}
+          placeholder={'•'.repeat(SIGN_IN_CODE_LENGTH)}
           autoFocus
           autoComplete="one-time-code"
           keyboardType="number-pad"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { FormSheet } from '../FormSheet';
 import { TextField } from '../TextField';
 import { RequestErrorNotice } from './RequestErrorNotice';
 import { useDisplayNameForm } from './useDisplayNameForm';
@@ -15,7 +15,8 @@ export function DisplayNameSheet({ displayName, onClose }: Props) {
   const form = useDisplayNameForm(displayName, onClose);
 
   return (
-    <BottomSheet
+    <FormSheet
+      hasUnsavedChanges={form.fieldProps.value !== displayName}
       title={t('account.name.editTitle')}
       message={t('account.name.editMessage')}
       onClose={onClose}
@@ -23,6 +24,6 @@ export function DisplayNameSheet({ displayName, onClose }: Props) {
       <TextField {...form.fieldProps} />
       <RequestErrorNotice error={form.requestError} />
       <Button label={t('common.save')} isBusy={form.isSaving} onPress={form.saveName} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { parseEmail } from '../../../contract/text';
 import { useParsedField } from '../../hooks/useParsedField';
 import { useRequestSignInCodeMutation } from '../../store/endpoints/accountEndpoints';
@@ -37,6 +38,8 @@ export function EmailStep({ header, initialEmail, isInvite, isSessionExpired, on
     if (email === null || isLoading) {
       return;
     }
+    // The next step's screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
     const result = await requestCode(email);
     if (!result.error) {
       onCodeSent(email);

@@ -6,6 +6,9 @@ import { formatNumber, formatWeightValue } from '../../i18n/formatNumbers';
 import { colors, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 
+/** Five digits fill a cell at this scale. */
+const MAX_CELL_FONT_SCALE = 1.5;
+
 interface Props {
   summary: CoachSummary;
 }
@@ -36,6 +39,7 @@ export function SummaryTable({ summary: { days, weightUnit } }: Props) {
           variant="caption"
           color={cellRole === 'cell' && columnIndex > 0 ? 'textPrimary' : 'textTertiary'}
           align={columnIndex === 0 ? 'left' : 'right'}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
           style={styles.cell}
         >
           {cell}

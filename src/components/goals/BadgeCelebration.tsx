@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { BadgeCode } from '../../domain/badges';
 import { useDependencies } from '../../hooks/useDependencies';
@@ -11,13 +12,14 @@ import { BadgeSheet } from './BadgeSheet';
 /** Celebrates each new badge once, one at a time. */
 export function BadgeCelebration() {
   const { haptics } = useDependencies();
+  const isFocused = useIsFocused();
   const isAnySheetOpen = useIsAnySheetOpen();
   const [shownCode, setShownCode] = useState<BadgeCode | null>(null);
   const [markCelebrated, { isError }] = useMarkBadgeCelebratedMutation();
   const { data: badges } = useListBadgesQuery();
   // After a failed write the badge stays new, and its sheet could otherwise never be closed.
   const newBadge = isError ? undefined : badges?.find(badge => !badge.isCelebrated);
-  const newCode = newBadge?.code ?? null;
+  const newCode = newBadge && isFocused ? newBadge.code : null;
 
   useEffect(() => {
     if (newCode === null) {

@@ -6,9 +6,9 @@ import { formatNumber } from '../../i18n/formatNumbers';
 import { useUpdateProfileMutation } from '../../store/endpoints/profileEndpoints';
 import { useProfile } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
+import { FormSheet } from '../FormSheet';
 import { Notice } from '../Notice';
 import { NumberField } from '../NumberField';
 import { KcalSuggestionCard } from './KcalSuggestionCard';
@@ -47,7 +47,12 @@ export function GoalEditorSheet({ goalName, onClose }: Props) {
   }
 
   return (
-    <BottomSheet title={title} message={t(`goals.${goalName}.message`)} onClose={onClose}>
+    <FormSheet
+      hasUnsavedChanges={field.value !== profile[goalName]}
+      title={title}
+      message={t(`goals.${goalName}.message`)}
+      onClose={onClose}
+    >
       <NumberField
         label={t(`goals.${goalName}.fieldLabel`)}
         isLabelHidden
@@ -70,7 +75,7 @@ export function GoalEditorSheet({ goalName, onClose }: Props) {
       )}
       {isError && <Notice message={t('common.saveFailed')} />}
       <Button label={t('common.save')} onPress={saveGoal} style={styles.saveButton} />
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

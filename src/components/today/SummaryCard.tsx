@@ -1,9 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { type ColorName, colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+
+const MIN_WIDTH = 130;
 
 interface Props {
   title: string;
@@ -13,10 +16,12 @@ interface Props {
   children: ReactNode;
 }
 
-/** One of the two half-width cards on Today. */
+/** One of the two half-width cards on Today. With large text, each takes a row. */
 export function SummaryCard({ title, tint, caption, onPress, children }: Props) {
+  const flexBasis = MIN_WIDTH * useFontScale();
+
   return (
-    <Card tint={tint} onPress={onPress} style={styles.card}>
+    <Card tint={tint} onPress={onPress} style={[styles.card, { flexBasis }]}>
       <View style={styles.titleRow}>
         <AppText variant="label" color="textSecondary">
           {title}
@@ -32,7 +37,7 @@ export function SummaryCard({ title, tint, caption, onPress, children }: Props) 
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.xs },
+  card: { flexGrow: 1, gap: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   content: { flexGrow: 1, gap: 3 },
 });

@@ -60,7 +60,6 @@ export function WeightStepper({ label, isLabelHidden = false, field, step }: Pro
         />
       </View>
       <AppText
-        aria-live="polite"
         variant="caption"
         color={field.error === null ? 'textTertiary' : 'error'}
         align="center"

@@ -22,5 +22,6 @@ export const common = {
   discardMessage: "What you entered hasn't been saved.",
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  tabLabel: '{{label}} tab',
   tabs: { Today: 'Today', Food: 'Food', Activity: 'Activity', History: 'History' },
 } as const;

@@ -11,7 +11,7 @@ export const units = {
   min: 'min',
   steps: 'steps',
   percent: '%',
-  quantity: '{{value}} {{unit}}',
+  quantity: '{{value}}\u00a0{{unit}}',
   range: '{{min}} to {{max}}',
   feetAndInches: '{{feet}} ft {{inches}} in',
   outOf: '/\u00a0{{total}}',

@@ -54,5 +54,5 @@ export function TodayScreen() {
 }
 
 const styles = StyleSheet.create({
-  summaryRow: { flexDirection: 'row', gap: spacing.betweenCards },
+  summaryRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.betweenCards },
 });

@@ -18,7 +18,6 @@ export function importBackup(
   const { files, locks } = dependencies;
   return locks.runExclusive(TRANSFER_LOCK, async () => {
     const { records, settings } = await readExtractedBackup(files);
-    // A copied photo has no meal until the commit, so nothing may delete photos meanwhile.
     await mergeRecords(dependencies, records);
     // An empty update gives today this phone's step goal instead of the backup's.
     return shouldRestoreSettings

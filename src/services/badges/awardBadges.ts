@@ -1,7 +1,7 @@
 import { deleteBadge, insertBadges, listBadges, updateBadge } from '../../db/badges';
 import { reachedTargetRecord, stepBadgeCheckRecord } from '../../db/records/badgeRecords';
 import { findFirstChangedDate, listStepDays } from '../../db/stepDays';
-import { findTargetReachedDate } from '../../db/weightTargetDate';
+import { findTargetReachedDate } from '../../db/weightEntries';
 import { findStepBadges, STREAK_BADGE_DAY_COUNTS } from '../../domain/badges';
 import { shiftDate, toLocalDate } from '../../domain/dates';
 import type { Profile } from '../../domain/profile';

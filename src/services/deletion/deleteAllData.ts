@@ -29,7 +29,7 @@ export async function deleteAllData(dependencies: Dependencies): Promise<Profile
 }
 
 async function deleteLocalData(dependencies: Dependencies): Promise<void> {
-  const { clock, database, files, locks, stepSource, storage, widgetWriter } = dependencies;
+  const { clock, database, files, stepSource, storage, widgetWriter } = dependencies;
   await deleteAllRecords(database);
   await queueAccountDeletion(dependencies);
 

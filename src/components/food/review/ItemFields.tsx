@@ -12,10 +12,10 @@ import {
 import { ITEM_LIMITS } from '../../../domain/meals';
 import { formatLimits } from '../../../i18n/formatNumbers';
 import { sizes, spacing, textVariants } from '../../../theme';
-import { AppText } from '../../AppText';
 import { IconButton } from '../../IconButton';
 import { InlineTextInput } from '../InlineTextInput';
 import { AmountField } from './AmountField';
+import { ItemError } from './ItemError';
 
 interface Props {
   draft: ItemDraft;
@@ -91,14 +91,18 @@ export function ItemFields({
         </View>
       </View>
       {!isGramsValid && (
-        <AppText aria-live="polite" variant="caption" color="error">
-          {t('common.invalidDecimal', { range: formatLimits(ITEM_LIMITS.grams, t('units.g')) })}
-        </AppText>
+        <ItemError
+          message={t('common.invalidDecimal', {
+            range: formatLimits(ITEM_LIMITS.grams, t('units.g')),
+          })}
+        />
       )}
       {hasKcalError && (
-        <AppText aria-live="polite" variant="caption" color="error">
-          {t('common.invalidInteger', { range: formatLimits(ITEM_LIMITS.kcal, t('units.kcal')) })}
-        </AppText>
+        <ItemError
+          message={t('common.invalidInteger', {
+            range: formatLimits(ITEM_LIMITS.kcal, t('units.kcal')),
+          })}
+        />
       )}
     </View>
   );
