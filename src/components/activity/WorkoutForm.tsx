@@ -9,6 +9,7 @@ import type { EditableWorkout } from '../../services/workouts/getEditableWorkout
 import { useSaveWorkoutMutation } from '../../store/endpoints/workoutEndpoints';
 import { useProfile } from '../../store/hooks';
 import { Button } from '../Button';
+import { DateAndTimeRow } from '../DateAndTimeRow';
 import { DiscardGuard } from '../DiscardGuard';
 import { ListCard } from '../ListCard';
 import { Notice } from '../Notice';
@@ -18,7 +19,6 @@ import { DurationCard } from './DurationCard';
 import { ExercisePhotoCard } from './ExercisePhotoCard';
 import { KcalRow } from './KcalRow';
 import { NumberFieldRow } from './NumberFieldRow';
-import { StartRow } from './StartRow';
 import { useDeleteWorkout } from './useDeleteWorkout';
 import { useWorkoutForm } from './useWorkoutForm';
 import { WorkoutTypePicker } from './WorkoutTypePicker';
@@ -87,7 +87,12 @@ export function WorkoutForm({ editable }: Props) {
           />
         )}
         <KcalRow field={form.kcal} />
-        <StartRow start={form.values} onChange={form.setStart} />
+        <DateAndTimeRow
+          title={t('activity.form.started')}
+          date={form.values.date}
+          valueMs={form.values.startedAtMs}
+          onChange={form.setStart}
+        />
       </ListCard>
       {editable ? (
         <Button

@@ -14,7 +14,7 @@ import { useKcalField } from './useKcalField';
 const DEFAULT_TYPE: WorkoutType = 'walk';
 const DEFAULT_DURATION_MIN = 30;
 
-export type WorkoutStart = Pick<Workout, 'date' | 'startedAtMs'>;
+type WorkoutStart = Pick<Workout, 'date' | 'startedAtMs'>;
 
 function toWorkoutStart(startedAtMs: number): WorkoutStart {
   return { date: toLocalDate(startedAtMs), startedAtMs };
