@@ -12,6 +12,11 @@ export interface ChallengeDraft {
   endDate: string;
 }
 
+export interface NewChallenge extends ChallengeDraft {
+  /** A UUID that the app generates, so that a repeated request creates one challenge. */
+  id: string;
+}
+
 export interface Participant {
   userId: string;
   displayName: string;
@@ -20,12 +25,13 @@ export interface Participant {
   rank: number;
 }
 
-export interface Challenge extends ChallengeDraft {
-  id: string;
+export interface Challenge extends NewChallenge {
   ownerId: string;
   inviteCode: string;
   /** True once the server accepts no more uploads. Until then an ended result is provisional. */
   isFinal: boolean;
+  /** Includes those who left after the result was final, whose ranks stay vacant. */
+  participantCount: number;
   /** Ordered by rank, then by joining time. */
   participants: Participant[];
 }
@@ -49,7 +55,10 @@ export interface Invite extends ChallengeDraft {
   isParticipant: boolean;
 }
 
-export type UnrankedEntry = Omit<LeaderboardEntry, 'totalSteps' | 'rank'>;
+export interface UnrankedEntry extends Omit<LeaderboardEntry, 'totalSteps' | 'rank'> {
+  /** If set, it overrides the rank that the totals give. */
+  finalRank?: number | null;
+}
 
 /** Tied participants keep the order of `entries`. */
 export function rankParticipants(entries: UnrankedEntry[]): LeaderboardEntry[] {
@@ -60,9 +69,9 @@ export function rankParticipants(entries: UnrankedEntry[]): LeaderboardEntry[] {
     }))
     .sort((first, second) => second.totalSteps - first.totalSteps);
 
-  return sortedEntries.map(entry => ({
+  return sortedEntries.map(({ finalRank, ...entry }) => ({
     ...entry,
-    rank: sortedEntries.findIndex(other => other.totalSteps === entry.totalSteps) + 1,
+    rank: finalRank ?? sortedEntries.findIndex(other => other.totalSteps === entry.totalSteps) + 1,
   }));
 }
 
@@ -79,10 +88,13 @@ export function summarizeLeaderboard(leaderboard: Leaderboard): Challenge {
   };
 }
 
-export function hasWonChallenge({ isFinal, participants }: Challenge, userId: string): boolean {
+export function hasWonChallenge(
+  { isFinal, participantCount, participants }: Challenge,
+  userId: string,
+): boolean {
   return (
     isFinal &&
-    participants.length >= MIN_PARTICIPANT_COUNT &&
+    participantCount >= MIN_PARTICIPANT_COUNT &&
     participants.some(entry => entry.userId === userId && entry.rank === 1 && entry.totalSteps > 0)
   );
 }

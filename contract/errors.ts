@@ -11,6 +11,7 @@ export const ERROR_STATUSES = {
   challenge_not_found: 404,
   route_not_found: 404,
   challenge_full: 409,
+  challenge_final: 409,
   payload_too_large: 413,
   rate_limited: 429,
   internal_error: 500,

@@ -25,13 +25,17 @@ it.each([
   ['the only participant', false, [900]],
   ['a tie at zero steps', false, [0, 0]],
 ])('hasWonChallenge for %s is %s', (_name, expected, totals) => {
-  const challenge = { isFinal: true, participants: rankTotals(totals) };
+  const challenge = {
+    isFinal: true,
+    participantCount: totals.length,
+    participants: rankTotals(totals),
+  };
 
   expect(hasWonChallenge(challenge, 'user-0')).toBe(expected);
 });
 
 it('awards no win while the result is provisional', () => {
-  const challenge = { isFinal: false, participants: rankTotals([900, 100]) };
+  const challenge = { isFinal: false, participantCount: 2, participants: rankTotals([900, 100]) };
 
   expect(hasWonChallenge(challenge, 'user-0')).toBe(false);
 });

@@ -3,15 +3,18 @@ import {
   MAX_CHALLENGE_NAME_LENGTH,
   MAX_DAILY_STEPS,
   type Challenge,
-  type ChallengeDraft,
   type Invite,
   type Leaderboard,
+  type NewChallenge,
 } from '../challenges';
 import { createNameSchema, dateSchema } from './common';
 
 const dailyStepsSchema = z.record(dateSchema, z.int().min(0).max(MAX_DAILY_STEPS));
 
-export const challengeDraftSchema: z.ZodType<ChallengeDraft> = z.object({
+export const challengeIdSchema = z.guid();
+
+export const newChallengeSchema: z.ZodType<NewChallenge> = z.object({
+  id: challengeIdSchema,
   name: createNameSchema(MAX_CHALLENGE_NAME_LENGTH),
   startDate: dateSchema,
   endDate: dateSchema,
@@ -34,6 +37,7 @@ const challengeSchema = z.object({
   ownerId: z.string(),
   inviteCode: z.string(),
   isFinal: z.boolean(),
+  participantCount: z.int().min(1),
   participants: z.array(participantSchema),
 });
 

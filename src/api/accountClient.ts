@@ -9,13 +9,12 @@ export interface AccountClient {
   requestSignInCode(email: string): Promise<void>;
   /** Stores the session's token. Rejects with `invalid_code` for a wrong or expired code. */
   signIn(request: SignInRequest): Promise<Account>;
-  getAccount(): Promise<Account>;
   setDisplayName(displayName: string): Promise<Account>;
   /** Clears the stored token, and resolves even when the server cannot revoke it. */
   signOut(): Promise<void>;
   /**
    * Deletes the account that `token` belongs to, by default the signed-in one, with its challenge
-   * rows. Rejects with `unauthorized` when the account is already deleted.
+   * rows. An expired token is accepted, so `unauthorized` means that it is already deleted.
    */
   deleteAccount(token?: string): Promise<void>;
 }
@@ -41,9 +40,6 @@ export function createAccountClient(http: HttpClient, tokenStorage: TokenStorage
       await tokenStorage.setToken(token);
       return account;
     },
-
-    getAccount: () =>
-      http.sendRequest({ method: 'GET', path: '/account', responseSchema: accountSchema }),
 
     setDisplayName: displayName =>
       http.sendRequest({

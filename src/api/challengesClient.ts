@@ -1,9 +1,9 @@
 import type {
   Challenge,
-  ChallengeDraft,
   DailySteps,
   Invite,
   Leaderboard,
+  NewChallenge,
 } from '../../contract/challenges';
 import {
   challengeListSchema,
@@ -17,7 +17,7 @@ import type { HttpClient } from './httpClient';
 export interface ChallengesClient {
   /** Returns the user's challenges, latest start date first. */
   listChallenges(): Promise<Challenge[]>;
-  createChallenge(draft: ChallengeDraft): Promise<Leaderboard>;
+  createChallenge(challenge: NewChallenge): Promise<Leaderboard>;
   getLeaderboard(challengeId: string): Promise<Leaderboard>;
   getInvite(inviteCode: string): Promise<Invite>;
   /** Joining twice changes nothing. Rejects with `challenge_full` at the participant limit. */
@@ -49,11 +49,11 @@ export function createChallengesClient(http: HttpClient): ChallengesClient {
       return challenges;
     },
 
-    createChallenge: draft =>
+    createChallenge: challenge =>
       http.sendRequest({
         method: 'POST',
         path: '/challenges',
-        body: draft,
+        body: challenge,
         responseSchema: leaderboardSchema,
       }),
 

@@ -54,7 +54,7 @@ export function formatSchedule(range: DateRange, today: LocalDate): string {
 export function formatRanking(challenge: Challenge, userId: string): string {
   return i18n.t('challenges.standing.rank', {
     rank: formatRank(getParticipant(challenge, userId).rank),
-    participantCount: challenge.participants.length,
+    participantCount: challenge.participantCount,
   });
 }
 
@@ -76,7 +76,7 @@ function formatStanding(challenge: Challenge, userId: string): string {
 
 /** The user's result in an ended challenge: "You won · 281,940 steps". */
 function formatResult(challenge: Challenge, userId: string): string {
-  if (challenge.participants.length < MIN_PARTICIPANT_COUNT) {
+  if (challenge.participantCount < MIN_PARTICIPANT_COUNT) {
     return i18n.t('challenges.standing.alone');
   }
   const ranking = formatRanking(challenge, userId);
@@ -99,7 +99,7 @@ export function formatChallengeSummary(
     case 'upcoming':
       return formatPair(
         formatCountdown(challenge, today),
-        i18n.t('challenges.list.joined', { participantCount: challenge.participants.length }),
+        i18n.t('challenges.list.joined', { participantCount: challenge.participantCount }),
       );
     case 'active':
       return formatStanding(challenge, userId);
@@ -112,7 +112,8 @@ export function formatWinners(challenge: Challenge, userId: string): string {
   const winners = challenge.participants.filter(entry => hasWonChallenge(challenge, entry.userId));
   const [firstWinner] = winners;
   if (!firstWinner) {
-    return i18n.t('challenges.detail.noWinner');
+    const hasWinnerLeft = challenge.participants.every(({ rank }) => rank > 1);
+    return i18n.t(`challenges.detail.${hasWinnerLeft ? 'winnerLeft' : 'noWinner'}`);
   }
   if (hasWonChallenge(challenge, userId)) {
     return i18n.t(`challenges.detail.${winners.length === 1 ? 'youWon' : 'youShareWin'}`);

@@ -40,10 +40,6 @@ export class FakeAccountClient extends FakeClient implements AccountClient {
     });
   }
 
-  getAccount(): Promise<Account> {
-    return this.handleUserRequest('getAccount', null, user => user);
-  }
-
   setDisplayName(displayName: string): Promise<Account> {
     return this.handleUserRequest('setDisplayName', { displayName }, user => {
       user.displayName = displayName;

@@ -19,6 +19,7 @@ export interface StoredChallenge extends ChallengeDraft {
 }
 
 interface ChallengeSeed extends ChallengeDraft {
+  id?: string;
   inviteCode?: string;
   /** The first is the owner. */
   participants: (Partial<StoredParticipant> & { userId: string })[];
@@ -60,10 +61,10 @@ export class FakeBackend {
     return token;
   }
 
-  addChallenge({ participants, inviteCode, ...draft }: ChallengeSeed): StoredChallenge {
+  addChallenge({ id, participants, inviteCode, ...draft }: ChallengeSeed): StoredChallenge {
     const challenge = {
       ...draft,
-      id: this.generateId('challenge'),
+      id: id ?? this.generateId('challenge'),
       inviteCode: inviteCode ?? generateInviteCode(length => Math.floor(Math.random() * length)),
       participants: participants.map(({ userId, dailySteps, updatedAtMs = null }) => ({
         userId,

@@ -9,10 +9,10 @@ import {
   rankParticipants,
   summarizeLeaderboard,
   type Challenge,
-  type ChallengeDraft,
   type DailySteps,
   type Invite,
   type Leaderboard,
+  type NewChallenge,
 } from '../../../contract/challenges';
 import { parseInviteCode } from '../../../contract/inviteCodes';
 import { ApiError } from '../../../src/api/apiError';
@@ -44,11 +44,11 @@ export class FakeChallengesClient extends FakeClient implements ChallengesClient
     );
   }
 
-  createChallenge(draft: ChallengeDraft): Promise<Leaderboard> {
-    return this.handleUserRequest('createChallenge', draft, user => {
+  createChallenge(challenge: NewChallenge): Promise<Leaderboard> {
+    return this.handleUserRequest('createChallenge', challenge, user => {
       requireDisplayName(user);
       const participants = [{ userId: user.id }];
-      return this.toLeaderboard(this.backend.addChallenge({ ...draft, participants }));
+      return this.toLeaderboard(this.backend.addChallenge({ ...challenge, participants }));
     });
   }
 
@@ -151,6 +151,7 @@ export class FakeChallengesClient extends FakeClient implements ChallengesClient
       ...challenge,
       ownerId: getOwnerId(challenge),
       isFinal: isResultFinal(challenge.endDate, this.clock.getNowMs()),
+      participantCount: challenge.participants.length,
       participants: rankParticipants(
         challenge.participants.map(participant => ({
           ...participant,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { TEST_RECEIPT } from '../../../dev/fakes/testReceipt';
 import { DEVELOPMENT_CONFIG } from '../../../dev/server/developmentConfig';
@@ -51,7 +52,7 @@ it.each([
   ['post', '/v1/sign-in-codes', { email }],
   ['post', '/v1/sessions', { email, code: '123456' }],
   ['patch', '/v1/account', { displayName: 'Maya' }],
-  ['post', '/v1/challenges', DRAFT],
+  ['post', '/v1/challenges', { id: randomUUID(), ...DRAFT }],
   ['put', '/v1/daily-steps', { dailySteps: { '2027-01-08': 1 } }],
   ['post', '/v1/analyse-meal', { jpegBase64: JPEG_BASE64, receipt }],
   ['post', '/v1/analyse-exercise', { jpegBase64: JPEG_BASE64, receipt }],

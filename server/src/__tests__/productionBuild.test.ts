@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import supertest from 'supertest';
 import { createTemporaryDatabase, dropDatabase } from '../../../dev/server/databases';
-import { getLeaderboard, uploadSteps } from '../test-utils/challengeRequests';
+import { createChallenge, getLeaderboard, uploadSteps } from '../test-utils/challengeRequests';
 import { registerCleanup } from '../test-utils/cleanups';
 import { startHttpServer, startSmtpServer } from '../test-utils/loopbackServers';
 import { REQUIRED_ENVIRONMENT } from '../test-utils/requiredEnvironment';
@@ -48,7 +48,7 @@ it.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('keeps dates unchanged in %
   const maya = await signIn(await startBundle({ TZ }));
   const today = new Date().toISOString().slice(0, 10);
   const draft = { name: 'One day', startDate: today, endDate: today };
-  const { body: challenge } = await maya.api.post('/v1/challenges').send(draft);
+  const { body: challenge } = await createChallenge(maya, draft);
 
   await uploadSteps(maya, { [today]: 500 });
 

@@ -8,9 +8,15 @@ import {
 import type { AppContext } from '../dependencies';
 import { HttpError } from '../http/httpError';
 import { parseBody, readJsonBody } from '../http/parseBody';
+import { deleteUser } from './deleteUser';
 import { redeemEmailCode, sendEmailCode } from './emailCodes';
-import { authenticateRequest, createSession, revokeSession } from './sessions';
-import { deleteUser, findOrCreateUser, setDisplayName } from './users';
+import {
+  authenticateDeletion,
+  authenticateRequest,
+  createSession,
+  revokeSession,
+} from './sessions';
+import { findOrCreateUser, setDisplayName } from './users';
 
 export function createAccountRoutes(context: AppContext): Router {
   const { pool } = context;
@@ -49,8 +55,8 @@ export function createAccountRoutes(context: AppContext): Router {
   });
 
   router.delete('/account', async (request, response) => {
-    const account = await authenticateRequest(context, request);
-    await deleteUser(pool, account.email);
+    const email = await authenticateDeletion(context, request);
+    await deleteUser(context, email);
     response.status(204).end();
   });
 

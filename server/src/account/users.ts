@@ -1,10 +1,8 @@
 import type { Pool } from 'pg';
 import type { Account } from '../../../contract/account';
-import { leaveAllChallenges } from '../challenges/membership';
 import { getOnlyRow } from '../db/getOnlyRow';
-import { runInTransaction } from '../db/runInTransaction';
 
-export const ACCOUNT_COLUMNS = 'users.id, users.email, users.display_name AS "displayName"';
+export const ACCOUNT_COLUMNS = 'id, email, display_name AS "displayName"';
 
 export async function findOrCreateUser(pool: Pool, email: string): Promise<Account> {
   // DO NOTHING would return no row for an existing user.
@@ -23,20 +21,4 @@ export async function setDisplayName(
   displayName: string,
 ): Promise<void> {
   await pool.query('UPDATE users SET display_name = $2 WHERE id = $1', [userId, displayName]);
-}
-
-/** Deletes the account with its sessions and challenge rows. Does nothing without an account. */
-export function deleteUser(pool: Pool, email: string): Promise<void> {
-  return runInTransaction(pool, async client => {
-    // The lock keeps the user from joining a challenge meanwhile.
-    const { rows } = await client.query<{ id: string }>(
-      'SELECT id FROM users WHERE email = $1 FOR UPDATE',
-      [email],
-    );
-    const [user] = rows;
-    if (user) {
-      await leaveAllChallenges(client, user.id);
-      await client.query('DELETE FROM users WHERE id = $1', [user.id]);
-    }
-  });
 }

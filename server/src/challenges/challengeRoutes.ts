@@ -1,20 +1,21 @@
 import { Router } from 'express';
-import { z } from 'zod';
 import type { Account } from '../../../contract/account';
 import { findChallengeDateError, getEarliestCurrentDate } from '../../../contract/challengeDates';
 import type { ChallengeDraft } from '../../../contract/challenges';
-import { challengeDraftSchema, stepUploadSchema } from '../../../contract/schemas/challenges';
+import {
+  challengeIdSchema,
+  newChallengeSchema,
+  stepUploadSchema,
+} from '../../../contract/schemas/challenges';
 import { authenticateRequest } from '../account/sessions';
 import type { AppContext } from '../dependencies';
 import { HttpError } from '../http/httpError';
 import { parseBody, readJsonBody } from '../http/parseBody';
 import { getInvite } from './invites';
-import { getLeaderboard, listChallenges } from './leaderboards';
+import { getLeaderboard, getSessionLeaderboard, listChallenges } from './leaderboards';
 import { createChallenge, joinChallenge, removeParticipant } from './membership';
 import { createNotFoundError } from './notFoundError';
 import { saveDailySteps } from './saveDailySteps';
-
-const challengeIdSchema = z.guid();
 
 function parseChallengeId(challengeId: string): string {
   if (!challengeIdSchema.safeParse(challengeId).success) {
@@ -49,33 +50,31 @@ export function createChallengeRoutes(context: AppContext): Router {
   });
 
   router.get('/challenges/:challengeId/leaderboard', async (request, response) => {
-    const account = await authenticateRequest(context, request);
     const challengeId = parseChallengeId(request.params.challengeId);
-    response.json(await getLeaderboard(context, account.id, challengeId));
+    response.json(await getSessionLeaderboard(context, request, challengeId));
   });
 
   router.get('/challenges', async (request, response) => {
     const account = await authenticateRequest(context, request);
-    response.json({ challenges: await listChallenges(context, account.id) });
+    response.json({ challenges: await listChallenges(pool, account.id, clock.getNowMs()) });
   });
 
   router.post('/challenges', readJsonBody, async (request, response) => {
     const account = await authenticateRequest(context, request);
     requireDisplayName(account);
-    const draft = parseBody(request, challengeDraftSchema);
-    requireValidDates(draft, clock.getNowMs());
+    const challenge = parseBody(request, newChallengeSchema);
+    requireValidDates(challenge, clock.getNowMs());
     await rateLimiter.countByKey('newChallengesPerUser', account.id);
-    const challengeId = await createChallenge(pool, account.id, draft);
-    response.status(201).json(await getLeaderboard(context, account.id, challengeId));
+    await createChallenge(pool, account.id, challenge);
+    const membership = { challengeId: challenge.id, userId: account.id };
+    response.status(201).json(await getLeaderboard(pool, membership, clock.getNowMs()));
   });
 
   router.delete('/challenges/:challengeId/participants/:userId', async (request, response) => {
     const account = await authenticateRequest(context, request);
-    await removeParticipant(pool, {
-      challengeId: parseChallengeId(request.params.challengeId),
-      requesterId: account.id,
-      userId: request.params.userId === 'me' ? account.id : request.params.userId,
-    });
+    const challengeId = parseChallengeId(request.params.challengeId);
+    const userId = request.params.userId === 'me' ? account.id : request.params.userId;
+    await removeParticipant(context, { challengeId, userId: account.id }, userId);
     response.status(204).end();
   });
 
@@ -88,8 +87,9 @@ export function createChallengeRoutes(context: AppContext): Router {
     const account = await authenticateRequest(context, request);
     requireDisplayName(account);
     const { challengeId } = await getInvite(context, request, account.id);
-    await joinChallenge(pool, account.id, challengeId);
-    response.json(await getLeaderboard(context, account.id, challengeId));
+    const membership = { challengeId, userId: account.id };
+    await joinChallenge(pool, membership);
+    response.json(await getLeaderboard(pool, membership, clock.getNowMs()));
   });
 
   return router;

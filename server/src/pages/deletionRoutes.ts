@@ -2,8 +2,8 @@ import express, { Router } from 'express';
 import { z } from 'zod';
 import { parseSignInCode } from '../../../contract/account';
 import { parseEmail } from '../../../contract/text';
+import { deleteUser } from '../account/deleteUser';
 import { redeemEmailCode, sendEmailCode } from '../account/emailCodes';
-import { deleteUser } from '../account/users';
 import type { AppContext } from '../dependencies';
 import { parseBody } from '../http/parseBody';
 import { renderCodePage, renderEmailPage } from './deletionPages';
@@ -36,7 +36,7 @@ export function createDeletionRoutes(context: AppContext): Router {
       const errorText = 'That code is wrong or has expired. Check it, or start again.';
       return response.status(400).send(renderCodePage(email, errorText));
     }
-    await deleteUser(context.pool, email);
+    await deleteUser(context, email);
     return response.send(
       renderNoticePage({
         icon: 'check',

@@ -1,4 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 export const DRAFT = { name: 'New Year Miles', startDate: '2027-01-08', endDate: '2027-01-14' };
+
+export function createChallenge(user, fields = {}) {
+  return user.api.post('/v1/challenges').send({ id: randomUUID(), ...DRAFT, ...fields });
+}
 
 export function joinChallenge(user, challenge) {
   return user.api.post(`/v1/invites/${challenge.inviteCode}/join`);
@@ -8,10 +14,7 @@ export function joinChallenge(user, challenge) {
 export async function seedChallenge(app, displayNames, draft = {}) {
   const users = await Promise.all(displayNames.map(app.addUser));
   const [owner, ...friends] = users;
-  const { body: challenge } = await owner.api
-    .post('/v1/challenges')
-    .send({ ...DRAFT, ...draft })
-    .expect(201);
+  const { body: challenge } = await createChallenge(owner, draft).expect(201);
   for (const friend of friends) {
     await joinChallenge(friend, challenge).expect(200);
   }

@@ -20,10 +20,9 @@ interface Props {
 /** Tied participants stand equally high. Screen readers get the leaderboard below it instead. */
 export function Podium({ participants, userId }: Props) {
   const { t } = useTranslation();
-  const columns = COLUMN_INDEXES.flatMap(index => participants[index] ?? []);
-  const hiddenTies = participants
-    .slice(columns.length)
-    .filter(participant => participant.rank <= columns.length);
+  const leaders = participants.filter(({ rank }) => rank <= COLUMN_INDEXES.length);
+  const columns = COLUMN_INDEXES.flatMap(index => leaders[index] ?? []);
+  const hiddenTies = leaders.slice(columns.length);
 
   return (
     <View aria-hidden style={styles.podium}>

@@ -9,7 +9,12 @@ function createChallenge(totalsByName, isFinal = false) {
     displayName: name,
     dailySteps: { '2027-01-04': total },
   }));
-  return { ...RANGE, isFinal, participants: rankParticipants(entries) };
+  return {
+    ...RANGE,
+    isFinal,
+    participantCount: entries.length,
+    participants: rankParticipants(entries),
+  };
 }
 
 it.each([
@@ -50,4 +55,17 @@ it.each([
   [{ Alex: 2 }, 'No winner this time'],
 ])('announces the final totals %j as "%s"', (totalsByName, expected) => {
   expect(formatWinners(createChallenge(totalsByName, true), 'Alex')).toBe(expected);
+});
+
+describe('after the winner has left a final challenge', () => {
+  const challenge = createChallenge({ Maya: 3000, Alex: 1000 }, true);
+  challenge.participants.shift();
+
+  it('keeps the ranking', () => {
+    expect(formatChallengeSummary(challenge, 'Alex', '2027-01-13')).toBe('2nd of 2 · 1,000 steps');
+  });
+
+  it('names no other winner', () => {
+    expect(formatWinners(challenge, 'Alex')).toBe('The winner has left');
+  });
 });

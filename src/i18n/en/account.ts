@@ -63,7 +63,7 @@ export const account = {
       "This removes your account and takes you out of every challenge. It can't be undone. The steps, meals and weights on this phone stay.",
     confirm: 'Delete my account',
     done: 'Account deleted',
-    sessionExpired: "Your account wasn't deleted. Sign in again to delete it.",
+    sessionExpired: "Couldn't confirm the deletion. Sign in again to check.",
   },
   errors: {
     unreachable: "Couldn't reach Stepmint. Check your connection and try again.",

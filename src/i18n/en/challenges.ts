@@ -107,6 +107,7 @@ export const challenges = {
     winners_one: '{{name}} won',
     winners_other: '{{count}} people share the win',
     noWinner: 'No winner this time',
+    winnerLeft: 'The winner has left',
     startAnother: 'Start a new challenge',
   },
   leave: {

@@ -127,9 +127,13 @@ export const data = {
   deletion: {
     title: 'Erase everything',
     message: 'Your log leaves this phone, and your challenge account leaves our server.',
+    signedOutMessage:
+      'Your log leaves this phone. If you have a challenge account, sign in first to delete it too.',
+    accountStays:
+      'You were signed out, so the account of {{email}} stays on our server. Sign in first to delete it too.',
+    signInFirst: 'Sign in first',
     deleted: 'What is deleted',
-    deletedNote:
-      'With your meal photos, profile, goals, reminders and your place in every challenge.',
+    deletedNote: 'With your meal photos, profile, goals and reminders.',
     keptNote: "Deleting doesn't cancel Premium or renew this month's free scans.",
     exportFirst: 'Export a backup first',
     confirmTitle: 'Delete all data?',

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 import { findChallengeDateError, MAX_CHALLENGE_DAY_COUNT } from '../../../contract/challengeDates';
 import { MAX_CHALLENGE_NAME_LENGTH, MAX_PARTICIPANT_COUNT } from '../../../contract/challenges';
 import { RequestErrorNotice } from '../../components/account/RequestErrorNotice';
@@ -28,6 +29,7 @@ export function CreateChallengeScreen({ navigation }: ScreenProps<'CreateChallen
   const [createChallenge, { error }] = useCreateChallengeMutation();
   const isSavedRef = useRef(false);
 
+  const [id] = useState(() => createUuid());
   const nameField = useNameField(MAX_CHALLENGE_NAME_LENGTH);
   const [pickedRange, setPickedRange] = useState<DateRange | null>(null);
   const range = pickedRange ?? getChallengeRange(today, DEFAULT_DAY_COUNT);
@@ -38,7 +40,7 @@ export function CreateChallengeScreen({ navigation }: ScreenProps<'CreateChallen
     if (name === null || dateError) {
       return;
     }
-    const { data: challengeId } = await createChallenge({ name, ...range });
+    const { data: challengeId } = await createChallenge({ id, name, ...range });
     if (challengeId !== undefined && navigation.isFocused()) {
       isSavedRef.current = true;
       navigation.replace('ChallengeDetail', { challengeId });

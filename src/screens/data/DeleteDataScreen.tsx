@@ -1,3 +1,4 @@
+import LogIn from 'lucide-react-native/icons/log-in';
 import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
@@ -15,6 +16,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
+import { useGetAccountStateQuery } from '../../store/endpoints/accountEndpoints';
 import { useDeleteAllDataMutation } from '../../store/endpoints/dataEndpoints';
 
 export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
@@ -22,6 +24,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [deleteAllData, { isError }] = useDeleteAllDataMutation();
+  const { account, expiredEmail } = useGetAccountStateQuery().data ?? {};
 
   async function confirmDeletion() {
     const { error } = await deleteAllData();
@@ -45,7 +48,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
         icon={Trash}
         color="error"
         title={t('data.deletion.title')}
-        message={t('data.deletion.message')}
+        message={t(account === null ? 'data.deletion.signedOutMessage' : 'data.deletion.message')}
       />
       <ListCard>
         <SettingsRow
@@ -54,6 +57,14 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
           title={t('data.deletion.exportFirst')}
           onPress={() => navigation.navigate('Export')}
         />
+        {expiredEmail && (
+          <SettingsRow
+            icon={LogIn}
+            color="weight"
+            title={t('data.deletion.signInFirst')}
+            onPress={() => navigation.navigate('Challenges')}
+          />
+        )}
       </ListCard>
       <SectionHeader title={t('data.deletion.deleted')} />
       <StoredRecordCounts />
@@ -68,6 +79,12 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
           onConfirm={confirmDeletion}
           onCancel={() => setIsConfirming(false)}
         >
+          {expiredEmail && (
+            <Notice
+              color="achievement"
+              message={t('data.deletion.accountStays', { email: expiredEmail })}
+            />
+          )}
           {isError && <Notice message={t('data.deletion.failed')} />}
         </ConfirmationSheet>
       )}

@@ -1,4 +1,4 @@
-import type { ChallengeDraft, Invite, Leaderboard } from '../../../contract/challenges';
+import type { Invite, Leaderboard, NewChallenge } from '../../../contract/challenges';
 import { ApiError } from '../../api/apiError';
 import type { Dependencies } from '../../platform/dependencies';
 import { cacheLeaderboard, evictChallenge } from './challengeCache';
@@ -9,8 +9,10 @@ export function getInvite({ api }: Dependencies, inviteCode: string): Promise<In
 }
 
 /** Returns the new challenge's id. */
-export function createChallenge(dependencies: Dependencies, draft: ChallengeDraft) {
-  return requestLeaderboard(dependencies, () => dependencies.api.challenges.createChallenge(draft));
+export function createChallenge(dependencies: Dependencies, challenge: NewChallenge) {
+  return requestLeaderboard(dependencies, () =>
+    dependencies.api.challenges.createChallenge(challenge),
+  );
 }
 
 /** Returns the joined challenge's id. */

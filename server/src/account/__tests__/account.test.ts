@@ -42,6 +42,24 @@ it('deletes every row of an account', async () => {
   expect(await Promise.all(tableNames.map(app.listRows))).toEqual([[], [], [], []]);
 });
 
+it('deletes the account of an expired session', async () => {
+  const [, maya] = await seedChallenge(app, ['Maya']);
+  app.clock.advanceBy(400 * DAY_MS);
+
+  await maya.api.delete('/v1/account');
+
+  expect(await app.listRows('users')).toEqual([]);
+});
+
+it('hides the leaderboard from an expired session', async () => {
+  const [challenge, maya] = await seedChallenge(app, ['Maya']);
+  app.clock.advanceBy(400 * DAY_MS);
+
+  const response = await maya.api.get(`/v1/challenges/${challenge.id}/leaderboard`);
+
+  expect(response.status).toBe(401);
+});
+
 it("passes a deleted owner's challenge to the remaining participant", async () => {
   const [challenge, maya, jonas] = await seedChallenge(app, ['Maya', 'Jonas']);
 

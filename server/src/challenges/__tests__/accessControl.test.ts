@@ -1,4 +1,5 @@
 import {
+  createChallenge,
   getLeaderboard,
   removeParticipant,
   seedChallenge,
@@ -50,6 +51,7 @@ it('refuses a removal by a participant who is not the owner', async () => {
 
 it.each([
   ['a removal', () => removeParticipant(outsider, challenge, participant.id)],
+  ['their challenge id', () => createChallenge(outsider, { id: challenge.id, name: 'X' })],
   ['an account deletion', () => outsider.api.delete('/v1/account').send({ email: owner.email })],
   ['a name', () => outsider.api.patch('/v1/account').send({ id: owner.id, displayName: 'X' })],
   [

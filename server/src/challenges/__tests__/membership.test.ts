@@ -1,4 +1,5 @@
 import {
+  createChallenge,
   DRAFT,
   getLeaderboard,
   joinChallenge,
@@ -29,15 +30,43 @@ describe('creating', () => {
   ])('answers %s (%s to %s) with %i', async (_name, startDate, endDate, expectedStatus) => {
     const maya = await app.addUser('Maya');
 
-    const response = await maya.api.post('/v1/challenges').send({ ...DRAFT, startDate, endDate });
+    const response = await createChallenge(maya, { startDate, endDate });
 
     expect(response.status).toBe(expectedStatus);
+  });
+
+  it('returns one challenge for concurrent requests with the same id', async () => {
+    const maya = await app.addUser('Maya');
+    const id = '7b0c5a52-5f0e-4a57-9d53-0c2f6a1e8b44';
+
+    const [first, second] = await Promise.all([
+      createChallenge(maya, { id }).expect(201),
+      createChallenge(maya, { id }).expect(201),
+    ]);
+
+    expect(second.body).toEqual(first.body);
+  });
+
+  it('applies a name that was edited before the retry', async () => {
+    const [{ id }, maya] = await seedChallenge(app, ['Maya']);
+
+    await createChallenge(maya, { id, name: 'Lunch laps' });
+
+    expect(await app.listRows('challenges')).toMatchObject([{ name: 'Lunch laps' }]);
+  });
+
+  it('ignores a repeated id once a friend has joined', async () => {
+    const [{ id }, maya] = await seedChallenge(app, ['Maya', 'Jonas']);
+
+    const response = await createChallenge(maya, { id, endDate: '2027-01-09' });
+
+    expect(response.body.endDate).toBe('2027-01-14');
   });
 
   it('requires a display name', async () => {
     const user = await app.addUser(null);
 
-    const response = await user.api.post('/v1/challenges').send(DRAFT);
+    const response = await createChallenge(user);
 
     expect(response.body.error.code).toBe('display_name_required');
   });

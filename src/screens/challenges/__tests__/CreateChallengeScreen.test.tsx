@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ApiError } from '../../../api/apiError';
 import { createSignedInDependencies, revokeSessions } from '../../../test-utils/challengeFixtures';
 import { enterText, pressButton, pressElement, startApp } from '../../../test-utils/renderApp';
 import { submitEmailAndCode } from '../../../test-utils/signInSteps';
@@ -78,6 +79,19 @@ it('reports a failed request', async () => {
   await pressButton('Create and get link');
 
   expect(await screen.findByText(/Couldn't reach Stepmint/)).toBeOnTheScreen();
+});
+
+it('creates one challenge when a request that timed out is retried', async () => {
+  const { api } = await openNamedForm();
+  jest.spyOn(api.challenges, 'createChallenge').mockImplementationOnce(async challenge => {
+    await api.challenges.createChallenge(challenge);
+    throw new ApiError('timeout');
+  });
+  await pressButton('Create and get link');
+
+  await pressButton('Create and get link');
+
+  expect(Object.values(api.backend.state.challengesById)).toHaveLength(1);
 });
 
 it('keeps the typed name through sign-in after a 401', async () => {

@@ -57,10 +57,10 @@ it('reports a deletion that did not reach the server', async () => {
   expect(await screen.findByText(/Couldn't reach Stepmint/)).toBeOnTheScreen();
 });
 
-it('says that an expired session deleted nothing', async () => {
+it('does not report a deletion that the server refused', async () => {
   revokeSessions(await openAccount());
 
   await deleteAccount();
 
-  expect(await screen.findByText(/Your account wasn't deleted/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn't confirm the deletion/)).toBeOnTheScreen();
 });
