@@ -85,7 +85,7 @@ test('failed and slow file operations', async ({ page }) => {
 test('weight import', async ({ page }) => {
   await pressButton(page, 'Import');
   await pickCsv(page, 'Date,Weight (lb)\nlast week,180\n2027-01-05,18');
-  await captureText(page, 'Not a date', 'data-weights-error');
+  await captureText(page, /^Not a date/, 'data-weights-error');
 
   await pressButton(page, 'Choose another file');
   await pickCsv(page, AMBIGUOUS_CSV);
@@ -114,4 +114,17 @@ test('deletion while offline', async ({ page }) => {
 
   await pressButton(page, 'Delete everything');
   await captureText(page, /is still pending/, 'data-delete-pending');
+});
+
+test('deletion after the session has expired', async ({ page }) => {
+  await page.evaluate(() => {
+    const { api, appLifecycle } = window.previewPhone.fakes;
+    api.backend.state.userIdsByToken = {};
+    appLifecycle.setForeground(true);
+  });
+  await pressButton(page, 'Delete all data');
+  await captureText(page, 'Sign in first', 'data-delete-signed-out');
+
+  await pressButton(page, 'Delete all data');
+  await captureText(page, /stays on our server/, 'data-delete-signed-out-confirmation');
 });

@@ -21,6 +21,9 @@ export interface Columns {
   time: Column | undefined;
   unit: Column | undefined;
   person: Column | undefined;
+  note: Column | undefined;
+  /** Set if `weight` also holds other measurements. It names the one in each row. */
+  metric: Column | undefined;
 }
 
 export type HeaderError = 'noDateColumn' | 'noWeightColumn' | 'severalPeople' | 'workoutLog';
@@ -34,7 +37,9 @@ export function findColumns(cells: string[]): Header {
     names.flatMap(name => columns.filter(column => column.name === name));
 
   const [date] = filterByName(HEADER_NAMES.date).filter(column => !column.unit);
-  const weights = filterByName(HEADER_NAMES.weight).filter(column => column.name || column.unit);
+  const namedWeights = filterByName(HEADER_NAMES.weight).filter(({ name, unit }) => name || unit);
+  const metric = namedWeights.length === 0 ? filterByName(HEADER_NAMES.metric)[0] : undefined;
+  const weights = metric ? filterByName(HEADER_NAMES.value) : namedWeights;
   const [firstWeight] = weights;
   if (!date || !firstWeight) {
     return { error: date ? 'noWeightColumn' : 'noDateColumn' };
@@ -56,6 +61,8 @@ export function findColumns(cells: string[]): Header {
     time: filterByName(HEADER_NAMES.time).find(column => column !== date),
     unit: filterByName(HEADER_NAMES.unit)[0],
     person: filterByName(HEADER_NAMES.person)[0],
+    note: filterByName(HEADER_NAMES.note)[0],
+    metric,
   };
 }
 

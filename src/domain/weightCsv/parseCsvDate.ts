@@ -10,7 +10,7 @@ const CLOCK = String.raw`(\d{1,2})(?:[:.h](\d\d)|(?=\s*[ap]\.?m))(?::(\d\d)(?:[.
 const MERIDIEM = String.raw`(?:\s*([ap])\.?m\.?)?`;
 const ZONE = String.raw`\s*((?:Z|UTC|[A-Z]{2,3}T\b)?\s*(?:[+-]\d{1,2}:?(?:\d\d)?)?)`;
 const TRAILING_TIME = new RegExp(String.raw`(?:^|\bat |[T\s,])${CLOCK}${MERIDIEM}${ZONE}$`, 'i');
-const UTC_ZONE = /^(Z|UTC)$/i;
+const UTC_ZONE = /^(Z|UTC|\+00:?00)$/i;
 const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)\b( of)?/i;
 

@@ -5,6 +5,8 @@ import type { TableRow } from './readWeightTable';
 
 /** No date, weight or name is longer, and the limit bounds the work of the patterns. */
 const MAX_CELL_LENGTH = 80;
+/** Cronometer appends the source, as in "Weight (Withings)". The last name is Apple Health's. */
+const WEIGHT_METRIC = /^(weight( \(.+\))?|body ?(weight|mass)|HKQuantityTypeIdentifierBodyMass)$/i;
 
 /** A row's values, before the file's date order and unit are known. */
 export interface Reading {
@@ -22,7 +24,7 @@ export function parseReadings(rows: TableRow[]): Reading[] {
   const readings: Reading[] = [];
   // Garmin writes each date on a row of its own, and only times on the rows below it.
   let lastDateText = '';
-  for (const row of rows) {
+  for (const row of rows.filter(isWeightRow)) {
     const dateCell = getCell(row, row.columns.date);
     const inheritsDate = isTimeOnly(dateCell);
     if (!inheritsDate) {
@@ -39,6 +41,10 @@ export function parseReadings(rows: TableRow[]): Reading[] {
     }
   }
   return readings;
+}
+
+function isWeightRow(row: TableRow): boolean {
+  return !row.columns.metric || WEIGHT_METRIC.test(getCell(row, row.columns.metric));
 }
 
 function parseReading(row: TableRow, dateText: string, timeText: string): Reading {
@@ -67,12 +73,14 @@ function getWeightText(row: TableRow): string {
   return isWholeWeight ? `${poundsCell} lb` : `${weightCell} st ${poundsCell} lb`;
 }
 
-/** Empty extra cells are harmless, unless the weight looks like "82,5" split at its comma. */
+/** An unquoted "82,5" splits at its comma, which adds a cell or fills an omitted note. */
 function hasExtraColumns({ cells, columns }: TableRow): boolean {
   const extraCells = cells.slice(columns.count);
   const { index } = columns.weight;
-  const isWeightSplit = /^\d+,\d/.test(cells.slice(index, index + 2).join(','));
-  return extraCells.some(cell => cell !== '' || isWeightSplit);
+  const isWeightSplit = /^\d+,\d+\s*(kg|lbs?)?$/i.test(cells.slice(index, index + 2).join(','));
+  return isWeightSplit
+    ? extraCells.length > 0 || columns.note?.index === index + 1
+    : extraCells.some(cell => cell !== '');
 }
 
 function getCell({ cells }: TableRow, column: { index: number } | undefined): string {

@@ -24,8 +24,15 @@ it.each([
   expect(parseDates([text]).entries).toEqual([{ date: '2024-09-25', kg: 82 }]);
 });
 
-it.each([0, 23])('gives a UTC instant at local hour %s its local date', hour => {
-  const { entries } = parseDates([new Date(2024, 8, 25, hour, 20).toISOString()]);
+it.each([
+  [0, 'Z'],
+  [23, 'Z'],
+  [0, ' +0000'],
+  [23, '+00:00'],
+])('gives a UTC instant at local hour %s, marked "%s", its local date', (hour, zone) => {
+  const { entries } = parseDates([
+    new Date(2024, 8, 25, hour, 20).toISOString().replace('Z', zone),
+  ]);
 
   expect(entries[0].date).toBe('2024-09-25');
 });

@@ -19,6 +19,18 @@ it.each([
   ['a column for each unit', 'Date,WeightPounds,WeightKg\n2024-01-05,181.9,82.5'],
   ['a date on a row of its own', 'Time,Weight,BMI,\n" 2024 Jan 5",\n5:07 AM,82.5 kg,25.1,'],
   ['another table below', 'Date,Weight (kg)\n2024-01-05,82.5\n\nDate,Calories In\n2024-01-06,350'],
+  ["Happy Scale's columns", 'Date,Recorded,Moving Average\n2024-01-05,82.5 kg,83.1 kg'],
+  ["Health Auto Export's columns", 'Date/Time,Weight & Body Mass (kg)\n2024-01-05 00:00:00,82.5'],
+  ["QS Access's columns", 'Start,Finish,Weight (kg)\n05-Jan-2024 00:00,06-Jan-2024 00:00,82.5'],
+  [
+    "Cronometer's row for each metric",
+    'Day,Metric,Unit,Amount\n2024-01-05,Weight (Withings),kg,82.5\n2024-01-05,Lean Body Mass,kg,61',
+  ],
+  [
+    "Apple Health's record type",
+    'type,startDate,unit,value\nHKQuantityTypeIdentifierBodyMass,2024-01-05 07:00:00 +0100,kg,82.5',
+  ],
+  ['a type beside the weight', 'Date,Type,Weight (kg)\n2024-01-05,Manual,82.5'],
 ])('reads a file with %s', (_, text) => {
   expect(parseWeightCsv(text)).toEqual({
     status: 'parsed',
@@ -44,6 +56,8 @@ it.each([
   ['noWeightColumn', 'Date,Goal weight\n2024-01-05,75'],
   ['severalPeople', 'Date,User,kg\n2024-01-05,Ana,62\n2024-01-06,Ben,82'],
   ['severalPeople', 'Date,Weight,Weight\n2024-01-05,62,82'],
+  ['severalPeople', 'Time,Family Members,WEIGHT (kg)\n2024-01-05,Ana,62\n2024-01-06,Ben,82'],
+  ['workoutLog', 'Date,Exercise,Weight,Sets\n2024-01-05,Squat,100,3'],
   ['workoutLog', 'Date,Exercise,Weight,Reps\n2024-01-05,Squat,100,5'],
   ['noValidRows', 'Date,Weight\n'],
 ])('fails with the cause %s', (cause, text) => {
@@ -56,14 +70,15 @@ it('names the line of an unclosed quote', () => {
   expect(result).toEqual({ status: 'failed', cause: 'brokenQuotes', lineNumber: 2 });
 });
 
-it.each(['Date,kg\n2024-01-05,82,5', 'Date,kg,Note\n2024-01-05,82,5,'])(
-  'skips an unquoted decimal comma in %j',
-  text => {
-    expect(parseWeightCsv(text).skippedRows).toMatchObject([
-      { lineNumber: 2, reason: 'extraColumns' },
-    ]);
-  },
-);
+it.each([
+  'Date,kg\n2024-01-05,82,5',
+  'Date,kg,Note\n2024-01-05,82,5,',
+  'Date,kg,Note\n2024-01-05,82,5',
+])('skips an unquoted decimal comma in %j', text => {
+  expect(parseWeightCsv(text).skippedRows).toMatchObject([
+    { lineNumber: 2, reason: 'extraColumns' },
+  ]);
+});
 
 it('counts blank lines and line breaks inside quotes in a line number', () => {
   const { skippedRows } = parseWeightCsv('Date,kg,Note\n\n2024-01-05,82,"a\nb"\n2024-01-06,n/a,');
