@@ -126,9 +126,9 @@ export const data = {
   },
   deletion: {
     title: 'Erase everything',
-    message: 'Your log leaves this phone, and your challenge account leaves our server.',
+    message: 'Deletes your log from this phone and your challenge account from our server.',
     signedOutMessage:
-      'Your log leaves this phone. If you have a challenge account, sign in first to delete it too.',
+      'Deletes your log from this phone. If you have a challenge account, sign in first to delete it too.',
     accountStays:
       'You were signed out, so the account of {{email}} stays on our server. Sign in first to delete it too.',
     signInFirst: 'Sign in first',
