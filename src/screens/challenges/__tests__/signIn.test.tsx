@@ -67,7 +67,7 @@ it('accepts a new code after the first has expired', async () => {
   await pressButton('Send a new code');
   await enterText('Code', getLatestSignInCode(dependencies));
 
-  expect(await screen.findByText('What should friends call you?')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose your name')).toBeOnTheScreen();
 });
 
 it('offers Retry when the server is unreachable', async () => {
