@@ -65,16 +65,16 @@ export async function createPreviewPhone(options: PreviewOptions): Promise<Previ
     fakes.locale.state.countryCode = options.countryCode;
     fakes.billing.state.activePlan = options.isPremium ? 'yearly' : null;
     await seedScenario(fakes, preview.scenario);
+    await storage.waitForWrites();
   }
 
-  const advanceClock = runInRealTime(clock);
-  window.addEventListener('pagehide', () => {
-    advanceClock();
+  function saveStates() {
     preview.clockOffsetMs = clock.getNowMs() - Date.now();
     if (options.isSaving) {
       storage.writeState(states);
     }
-  });
+  }
+  runInRealTime(clock, saveStates);
 
   // A scenario's friends and challenges exist only in the fake backend.
   const isApiFake = options.isApiFake || preview.scenario in PAST_DAY_COUNT_BY_SCENARIO;
@@ -99,14 +99,14 @@ export async function createPreviewPhone(options: PreviewOptions): Promise<Previ
   };
 }
 
-/** Returns the function that adds the time elapsed since the last tick. */
-function runInRealTime(clock: FakeClock): () => void {
+function runInRealTime(clock: FakeClock, onTick: () => void): void {
   let lastTickMs = Date.now();
   function advanceClock() {
     const elapsedMs = Date.now() - lastTickMs;
     lastTickMs += elapsedMs;
     clock.advanceBy(elapsedMs);
+    onTick();
   }
   setInterval(advanceClock, CLOCK_TICK_MS);
-  return advanceClock;
+  window.addEventListener('pagehide', advanceClock);
 }

@@ -6,6 +6,8 @@ import type { PhoneStorage } from './phoneStorage';
 import type { PreviewOptions } from './previewOptions';
 
 const DATABASE_FILE = 'stepmint.sqlite';
+/** Writing a larger file takes long enough to notice, so the app does not wait for it. */
+const MAX_AWAITED_FILE_BYTES = 2_000_000;
 
 /** sql.js works in memory, so this connection saves the file after each committed change. */
 export async function openPreviewConnection(
@@ -20,11 +22,14 @@ export async function openPreviewConnection(
   }
   let isInTransaction = false;
 
-  // Exporting reopens the connection, which resets both its pragmas and total_changes().
-  function exportDatabase(): Uint8Array {
+  async function saveDatabase(): Promise<void> {
+    // Exporting reopens the connection, which resets both its pragmas and total_changes().
     const bytes = sqlJsDatabase.export();
     sqlJsDatabase.run('PRAGMA foreign_keys = ON');
-    return bytes;
+    const write = storage.writeFile(DATABASE_FILE, bytes);
+    if (bytes.length <= MAX_AWAITED_FILE_BYTES) {
+      await write;
+    }
   }
 
   function hasUnsavedChanges(): boolean {
@@ -38,7 +43,7 @@ export async function openPreviewConnection(
         isInTransaction = sql.startsWith('BEGIN');
       }
       if (!isInTransaction && hasUnsavedChanges()) {
-        await storage.writeFile(DATABASE_FILE, exportDatabase());
+        await saveDatabase();
       }
       return rows;
     },

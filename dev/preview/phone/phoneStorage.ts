@@ -1,3 +1,4 @@
+import { createLocks } from '../../../src/utils/locks';
 import type { PreviewOptions } from './previewOptions';
 
 /** Where a previewed phone keeps its data across reloads. */
@@ -6,6 +7,7 @@ export interface PhoneStorage {
   writeState(state: Record<string, object>): void;
   readFile(name: string): Promise<Uint8Array | null>;
   writeFile(name: string, bytes: Uint8Array): Promise<void>;
+  waitForWrites(): Promise<void>;
 }
 
 /** State goes to localStorage, which can be written as the page closes; files go to OPFS. */
@@ -14,6 +16,7 @@ export async function openPhoneStorage({
   scenario,
 }: PreviewOptions): Promise<PhoneStorage> {
   const key = `phone-${phoneName}`;
+  const locks = createLocks();
   const root = await navigator.storage.getDirectory();
   const directory = await root.getDirectoryHandle(key, { create: true });
   if (scenario !== null || localStorage.getItem(key) === null) {
@@ -31,11 +34,13 @@ export async function openPhoneStorage({
       const file = await handle.getFile();
       return file.size === 0 ? null : new Uint8Array(await file.arrayBuffer());
     },
-    async writeFile(name, bytes) {
-      const handle = await directory.getFileHandle(name, { create: true });
-      const stream = await handle.createWritable();
-      await stream.write(bytes as Uint8Array<ArrayBuffer>);
-      await stream.close();
-    },
+    writeFile: (name, bytes) =>
+      locks.runExclusive('write', async () => {
+        const handle = await directory.getFileHandle(name, { create: true });
+        const stream = await handle.createWritable();
+        await stream.write(bytes as Uint8Array<ArrayBuffer>);
+        await stream.close();
+      }),
+    waitForWrites: () => locks.runExclusive('write', async () => {}),
   };
 }
