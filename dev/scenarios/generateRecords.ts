@@ -68,6 +68,7 @@ export function generateWorkouts(dates: LocalDate[]): Workout[] {
           id: createUuid(),
           date,
           startedAtMs: toEpochMs(date, '18:00'),
+          isKcalCustom: false,
           source: 'manual',
         }
       : [];

@@ -42,12 +42,13 @@ async function seedRecords(dependencies: FakeDependencies, pastDayCount: number)
   const nowMs = clock.getNowMs();
   const today = toLocalDate(nowMs);
   const dates = listDates({ startDate: shiftDate(today, -pastDayCount), endDate: today }).reverse();
+  const startDate = shiftDate(today, -90);
   const { stepGoal } = await updateProfile(dependencies, {
     isOnboarded: true,
     heightCm: 174,
     sex: 'female',
     birthYear: 1991,
-    weightTarget: { targetKg: 72, startKg: 80, startDate: shiftDate(today, -90) },
+    weightTarget: { targetKg: 72, startKg: 80, startEntryDate: startDate, startDate },
   });
 
   const intervals = generateStepIntervals(dates).filter(interval => interval.startMs <= nowMs);

@@ -1,5 +1,6 @@
 import type { DateRange, LocalDate } from '../domain/dates';
-import type { WeightEntry, WeightTarget } from '../domain/weight';
+import type { WeightEntry } from '../domain/weight';
+import { getReachedRange, type WeightTarget } from '../domain/weightTarget';
 import type { SqlExecutor } from '../platform/database';
 
 export interface ListedWeightEntry extends WeightEntry {
@@ -15,6 +16,13 @@ export function listWeightEntries(
     'SELECT id, date, kg FROM weight_entries WHERE date BETWEEN ? AND ? ORDER BY date',
     [startDate, endDate],
   );
+}
+
+export async function findLatestWeightEntry(executor: SqlExecutor): Promise<WeightEntry | null> {
+  const [entry] = await executor.execute<WeightEntry>(
+    'SELECT id, date, kg FROM weight_entries ORDER BY date DESC LIMIT 1',
+  );
+  return entry ?? null;
 }
 
 /** Returns the entries in the range, plus the nearest one before it and after it. */
@@ -76,11 +84,12 @@ export function sampleWeightEntries(
 /** Returns the date of the first entry, since the target was set, that is at or past it. */
 export async function findTargetReachedDate(
   executor: SqlExecutor,
-  { targetKg, startKg, startDate }: WeightTarget,
+  target: WeightTarget,
 ): Promise<LocalDate | null> {
+  const { minKg, maxKg } = getReachedRange(target);
   const [row] = await executor.execute<{ date: LocalDate }>(
-    'SELECT date FROM weight_entries WHERE date >= ? AND (kg - ?) * ? >= 0 ORDER BY date LIMIT 1',
-    [startDate, targetKg, targetKg > startKg ? 1 : -1],
+    'SELECT date FROM weight_entries WHERE date >= ? AND kg BETWEEN ? AND ? ORDER BY date LIMIT 1',
+    [target.startDate, minKg, maxKg],
   );
   return row?.date ?? null;
 }

@@ -10,6 +10,7 @@ interface WorkoutRow {
   duration_min: number;
   distance_km: number | null;
   kcal: number;
+  is_kcal_custom: number;
   source: Workout['source'];
 }
 
@@ -22,6 +23,7 @@ function mapWorkoutRow(row: WorkoutRow): Workout {
     durationMin: row.duration_min,
     distanceKm: row.distance_km,
     kcal: row.kcal,
+    isKcalCustom: row.is_kcal_custom === 1,
     source: row.source,
   };
 }
@@ -39,9 +41,11 @@ export async function listWorkouts(
 
 export async function upsertWorkouts(executor: SqlExecutor, workouts: Workout[]): Promise<void> {
   await executor.execute(
-    `REPLACE INTO workouts (id, date, started_at_ms, type, duration_min, distance_km, kcal, source)
+    `REPLACE INTO workouts
+       (id, date, started_at_ms, type, duration_min, distance_km, kcal, is_kcal_custom, source)
      SELECT value ->> 'id', value ->> 'date', value ->> 'startedAtMs', value ->> 'type',
-            value ->> 'durationMin', value ->> 'distanceKm', value ->> 'kcal', value ->> 'source'
+            value ->> 'durationMin', value ->> 'distanceKm', value ->> 'kcal',
+            value ->> 'isKcalCustom', value ->> 'source'
      FROM json_each(?)`,
     [JSON.stringify(workouts)],
   );

@@ -1,7 +1,7 @@
 import type { WeekStartDay } from './dates';
 import type { NumberLimits } from './numbers';
 import type { DistanceUnit, LengthUnit, WeightUnit } from './units';
-import type { WeightTarget } from './weight';
+import type { WeightTarget } from './weightTarget';
 
 export type Sex = 'female' | 'male';
 

@@ -22,13 +22,6 @@ export interface WeightEntry extends DatedWeight {
   id: string;
 }
 
-export interface WeightTarget {
-  targetKg: number;
-  /** The weight when the target was set. It tells a loss from a gain. */
-  startKg: number;
-  startDate: LocalDate;
-}
-
 /** The weight that a date's calorie formulas use. */
 export interface FormulaWeight {
   kg: number;
@@ -54,31 +47,4 @@ export function stepWeightValue(value: number | null, step: number, unit: Weight
   const valueTenths = Math.round((value ?? convertFromKg(ESTIMATED_WEIGHT_KG, unit)) * 10);
   const stepTenths = Math.round(step * 10);
   return clamp(((Math.floor(valueTenths / stepTenths) + 1) * stepTenths) / 10, min, max);
-}
-
-/** A changed target keeps the progress that the user has already made toward it. */
-export function createWeightTarget(
-  targetKg: number,
-  current: DatedWeight,
-  previousTarget: WeightTarget | null,
-): WeightTarget {
-  const hasProgress =
-    previousTarget !== null &&
-    Math.sign(current.kg - previousTarget.startKg) === Math.sign(targetKg - current.kg);
-  const startKg = hasProgress ? previousTarget.startKg : current.kg;
-  return { targetKg, startKg, startDate: current.date };
-}
-
-/** True when `kg` is at the target or past it, seen from the starting weight. */
-export function isTargetReached({ targetKg, startKg }: WeightTarget, kg: number): boolean {
-  return targetKg > startKg ? kg >= targetKg : kg <= targetKg;
-}
-
-/** Returns 0 at the starting weight or behind it, and 1 at the target or past it. */
-export function calculateTargetFraction(target: WeightTarget, kg: number): number {
-  const { startKg, targetKg } = target;
-  if (isTargetReached(target, kg)) {
-    return 1;
-  }
-  return Math.max(1 - Math.abs(targetKg - kg) / Math.abs(targetKg - startKg), 0);
 }

@@ -1,5 +1,6 @@
 import { DAYS_PER_WEEK, countDaysBetween, type LocalDate, shiftDate } from './dates';
-import { type DatedWeight, isTargetReached, type WeightTarget } from './weight';
+import type { DatedWeight } from './weight';
+import { isTargetReached, type WeightTarget } from './weightTarget';
 
 /** A weight from this many days earlier makes up less than 0.01% of the trend. */
 export const TREND_WINDOW_DAY_COUNT = 90;

@@ -31,6 +31,8 @@ export interface Workout {
   durationMin: number;
   distanceKm: number | null;
   kcal: number;
+  /** True when the user typed `kcal`, so that an edit does not replace it with the formula's. */
+  isKcalCustom: boolean;
   source: 'manual' | 'photo';
 }
 

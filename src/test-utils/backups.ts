@@ -38,6 +38,7 @@ export const WORKOUT: Workout = {
   durationMin: 30,
   distanceKm: 5.2,
   kcal: 390,
+  isKcalCustom: true,
   source: 'manual',
 };
 

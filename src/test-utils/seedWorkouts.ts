@@ -17,6 +17,7 @@ export function seedWorkouts(
     durationMin: 30,
     distanceKm: null,
     kcal: 343,
+    isKcalCustom: false,
     source: 'manual',
     ...values,
   }));

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { hasDistance, type Workout } from '../../domain/workouts';
 import { useToast } from '../../hooks/useToast';
 import { formatPace } from '../../i18n/formatWorkouts';
-import type { EditableWorkout } from '../../services/workouts/getEditableWorkout';
 import { useSaveWorkoutMutation } from '../../store/endpoints/workoutEndpoints';
 import { useProfile } from '../../store/hooks';
 import { Button } from '../Button';
@@ -25,17 +24,17 @@ import { WorkoutTypePicker } from './WorkoutTypePicker';
 
 interface Props {
   /** Without it, the form adds a workout. */
-  editable?: EditableWorkout;
+  storedWorkout?: Workout;
 }
 
-export function WorkoutForm({ editable }: Props) {
+export function WorkoutForm({ storedWorkout }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
   const { distanceUnit } = useProfile();
   const [saveWorkout, { isError }] = useSaveWorkoutMutation();
   const deleteWorkout = useDeleteWorkout();
-  const form = useWorkoutForm(editable);
+  const form = useWorkoutForm(storedWorkout);
   const isSavedRef = useRef(false);
 
   function closeForm() {
@@ -65,7 +64,7 @@ export function WorkoutForm({ editable }: Props) {
     <Screen
       header={
         <ScreenHeader
-          title={t(editable ? 'activity.form.editTitle' : 'activity.addWorkout')}
+          title={t(storedWorkout ? 'activity.form.editTitle' : 'activity.addWorkout')}
           exit="close"
         />
       }
@@ -94,12 +93,12 @@ export function WorkoutForm({ editable }: Props) {
           onChange={form.setStart}
         />
       </ListCard>
-      {editable ? (
+      {storedWorkout ? (
         <Button
           label={t('activity.form.delete')}
           variant="destructive"
           icon={Trash}
-          onPress={() => deleteAndClose(editable.workout)}
+          onPress={() => deleteAndClose(storedWorkout)}
         />
       ) : (
         <ExercisePhotoCard onConfirm={form.applySuggestion} />

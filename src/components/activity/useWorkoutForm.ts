@@ -7,7 +7,6 @@ import { convertFromKm, convertToKm } from '../../domain/units';
 import { DISTANCE_LIMITS, DURATION_LIMITS, hasDistance, type Workout } from '../../domain/workouts';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useNumberField, validateFields } from '../../hooks/useNumberField';
-import type { EditableWorkout } from '../../services/workouts/getEditableWorkout';
 import { useProfile } from '../../store/hooks';
 import { useKcalField } from './useKcalField';
 
@@ -20,12 +19,11 @@ function toWorkoutStart(startedAtMs: number): WorkoutStart {
   return { date: toLocalDate(startedAtMs), startedAtMs };
 }
 
-/** Holds the values of a new workout, or with `editable`, of a stored one. */
-export function useWorkoutForm(editable?: EditableWorkout) {
+/** Holds the values of a new workout, or the edits to `stored`. */
+export function useWorkoutForm(stored?: Workout) {
   const { t } = useTranslation();
   const { clock } = useDependencies();
   const { distanceUnit } = useProfile();
-  const stored = editable?.workout;
   const initialType = stored?.type ?? DEFAULT_TYPE;
 
   const [id] = useState(() => stored?.id ?? createUuid());
@@ -51,7 +49,7 @@ export function useWorkoutForm(editable?: EditableWorkout) {
   const { date, startedAtMs } =
     pickedStart ?? stored ?? toWorkoutStart(clock.getNowMs() - durationMin * MINUTE_MS);
   const values = { id, date, startedAtMs, type, durationMin, distanceKm, source };
-  const kcal = useKcalField(values, editable?.customKcal ?? null);
+  const kcal = useKcalField(values, stored?.isKcalCustom ? stored.kcal : null);
   const visibleFields = hasDistance(type) ? [duration, distance, kcal] : [duration, kcal];
 
   return {
@@ -71,7 +69,9 @@ export function useWorkoutForm(editable?: EditableWorkout) {
     /** Returns null, and shows the errors, if a field is invalid. */
     validateWorkout(): Workout | null {
       const isValid = validateFields(visibleFields);
-      return isValid && kcal.value !== null ? { ...values, kcal: kcal.value } : null;
+      return isValid && kcal.value !== null
+        ? { ...values, kcal: kcal.value, isKcalCustom: kcal.isCustom }
+        : null;
     },
   };
 }

@@ -1,9 +1,15 @@
+import type { TFunction } from 'i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { convertToKg } from '../../domain/units';
-import { calculateTargetFraction, isTargetReached, type WeightTarget } from '../../domain/weight';
+import type { WeightUnit } from '../../domain/units';
+import type { DatedWeight } from '../../domain/weight';
+import {
+  calculateTargetFraction,
+  isTargetReached,
+  type WeightTarget,
+} from '../../domain/weightTarget';
 import { formatShortDate } from '../../i18n/formatDates';
 import { formatWeight } from '../../i18n/formatNumbers';
 import { useGetWeightForecastQuery } from '../../store/endpoints/weightEndpoints';
@@ -15,40 +21,22 @@ import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { ProgressBar } from '../ProgressBar';
 
-const SMALLEST_DISPLAYED_VALUE = 0.1;
-
 interface Props {
-  latestKg: number | null;
+  target: WeightTarget | null;
+  latestWeight: DatedWeight | null;
   onPress: () => void;
 }
 
-export function WeightTargetCard({ latestKg, onPress }: Props) {
+export function WeightTargetCard({ target, latestWeight, onPress }: Props) {
   const { t } = useTranslation();
-  const { weightTarget, weightUnit } = useProfile();
+  const { weightUnit } = useProfile();
   const today = useToday();
   const isPremium = useIsPremium();
   const { currentData: forecast } = useGetWeightForecastQuery(today, { skip: !isPremium });
   const icon = <IconTile icon={Flag} color="primary" />;
   const chevron = <ChevronRight size={18} color={colors.textTertiary} />;
 
-  function describeProgress(target: WeightTarget, kg: number): string {
-    if (isTargetReached(target, kg)) {
-      return t('weight.target.reached');
-    }
-    const smallestKg = convertToKg(SMALLEST_DISPLAYED_VALUE, weightUnit);
-    const formatDistanceTo = (otherKg: number) =>
-      formatWeight(Math.max(Math.abs(otherKg - kg), smallestKg), weightUnit);
-    const remaining = formatDistanceTo(target.targetKg);
-    if (calculateTargetFraction(target, kg) === 0) {
-      return t('weight.target.remaining', { remaining });
-    }
-    return t(
-      kg < target.startKg ? 'weight.target.remainingAndLost' : 'weight.target.remainingAndGained',
-      { remaining, progress: formatDistanceTo(target.startKg) },
-    );
-  }
-
-  if (weightTarget === null) {
+  if (target === null) {
     return (
       <Card onPress={onPress} style={styles.card}>
         <ListRow
@@ -61,19 +49,19 @@ export function WeightTargetCard({ latestKg, onPress }: Props) {
     );
   }
 
-  const currentKg = latestKg ?? weightTarget.startKg;
+  const currentKg = latestWeight?.kg ?? target.startKg;
   return (
     <Card onPress={onPress} style={styles.card}>
       <ListRow
         leading={icon}
         title={t('weight.target.title', {
-          weight: formatWeight(weightTarget.targetKg, weightUnit),
+          weight: formatWeight(target.targetKg, weightUnit),
         })}
-        subtitle={describeProgress(weightTarget, currentKg)}
+        subtitle={describeProgress(t, target, currentKg, weightUnit)}
         trailing={chevron}
       />
       <View style={styles.progress}>
-        <ProgressBar fraction={calculateTargetFraction(weightTarget, currentKg)} />
+        <ProgressBar fraction={calculateTargetFraction(target, currentKg)} />
         {forecast?.targetDate && (
           <AppText variant="caption" color="textTertiary">
             {t('weight.target.forecast', { date: formatShortDate(forecast.targetDate, today) })}
@@ -81,6 +69,20 @@ export function WeightTargetCard({ latestKg, onPress }: Props) {
         )}
       </View>
     </Card>
+  );
+}
+
+function describeProgress(t: TFunction, target: WeightTarget, kg: number, unit: WeightUnit) {
+  if (isTargetReached(target, kg)) {
+    return t('weight.target.reached');
+  }
+  const remaining = formatWeight(Math.abs(target.targetKg - kg), unit);
+  if (calculateTargetFraction(target, kg) === 0) {
+    return t('weight.target.remaining', { remaining });
+  }
+  return t(
+    kg < target.startKg ? 'weight.target.remainingAndLost' : 'weight.target.remainingAndGained',
+    { remaining, progress: formatWeight(Math.abs(target.startKg - kg), unit) },
   );
 }
 

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { calculateWeightChange, createWeightTarget } from '../../domain/weight';
+import type { DatedWeight } from '../../domain/weight';
+import { createWeightTarget, isAtTarget, type WeightTarget } from '../../domain/weightTarget';
 import { validateFields } from '../../hooks/useNumberField';
 import { useToast } from '../../hooks/useToast';
 import { formatWeight } from '../../i18n/formatNumbers';
@@ -15,14 +16,15 @@ import { useWeightField } from './useWeightField';
 import { WeightStepper } from './WeightStepper';
 
 interface Props {
+  target: WeightTarget | null;
   /** With null, the sheet also asks for the current weight and logs it. */
-  latestKg: number | null;
+  latestWeight: DatedWeight | null;
   onClose: () => void;
 }
 
-export function WeightTargetSheet({ latestKg, onClose }: Props) {
+export function WeightTargetSheet({ target, latestWeight, onClose }: Props) {
   const { t } = useTranslation();
-  const { weightTarget, weightUnit } = useProfile();
+  const { weightUnit } = useProfile();
   const today = useToday();
   const showToast = useToast();
   const [saveEntry, entryMutation] = useSaveWeightEntryMutation();
@@ -30,12 +32,12 @@ export function WeightTargetSheet({ latestKg, onClose }: Props) {
 
   const [entryId] = useState(() => createUuid());
   const [refusedKg, setRefusedKg] = useState<number>();
-  const currentField = useWeightField(latestKg);
-  const targetField = useWeightField(weightTarget?.targetKg ?? currentField.kg);
+  const currentField = useWeightField(latestWeight?.kg ?? null);
+  const targetField = useWeightField(target?.targetKg ?? currentField.kg);
   const isEdited = currentField.isEdited || targetField.isEdited;
 
   async function saveTarget() {
-    if (weightTarget && !isEdited) {
+    if (target && !isEdited) {
       onClose();
       return;
     }
@@ -44,17 +46,22 @@ export function WeightTargetSheet({ latestKg, onClose }: Props) {
       return;
     }
     // An equal target has no direction, and would count as reached at once.
-    if (calculateWeightChange(currentField.kg, targetField.kg, weightUnit) === 0) {
+    if (isAtTarget(currentField.kg, targetField.kg)) {
       setRefusedKg(targetField.kg);
       return;
     }
 
     const entry = { id: entryId, date: today, kg: currentField.kg };
-    if (latestKg === null && (await saveEntry({ entry })).error) {
+    if (latestWeight === null && (await saveEntry({ entry })).error) {
       return;
     }
     const { error } = await updateProfile({
-      weightTarget: createWeightTarget(targetField.kg, entry, weightTarget),
+      weightTarget: createWeightTarget({
+        targetKg: targetField.kg,
+        latestWeight: latestWeight ?? entry,
+        previousTarget: target,
+        today,
+      }),
     });
     if (!error) {
       onClose();
@@ -62,7 +69,7 @@ export function WeightTargetSheet({ latestKg, onClose }: Props) {
   }
 
   async function restoreTarget() {
-    const { error } = await updateProfile({ weightTarget });
+    const { error } = await updateProfile({ weightTarget: target });
     if (error) {
       showToast({ message: t('common.saveFailed') });
     }
@@ -83,19 +90,19 @@ export function WeightTargetSheet({ latestKg, onClose }: Props) {
     <FormSheet
       title={t('weight.target.sheetTitle')}
       message={
-        latestKg === null
+        latestWeight === null
           ? t('weight.target.firstMessage')
-          : t('weight.target.latestMessage', { weight: formatWeight(latestKg, weightUnit) })
+          : t('weight.target.latestMessage', { weight: formatWeight(latestWeight.kg, weightUnit) })
       }
       hasUnsavedChanges={isEdited}
       onClose={onClose}
     >
-      {latestKg === null && (
+      {latestWeight === null && (
         <WeightStepper label={t('weight.target.currentWeight')} field={currentField} step={0.1} />
       )}
       <WeightStepper
         label={t('weight.target.targetWeight')}
-        isLabelHidden={latestKg !== null}
+        isLabelHidden={latestWeight !== null}
         field={targetField}
         step={0.5}
       />
@@ -104,7 +111,7 @@ export function WeightTargetSheet({ latestKg, onClose }: Props) {
         <Notice message={t('common.saveFailed')} />
       )}
       <Button label={t('weight.target.save')} onPress={saveTarget} />
-      {weightTarget && (
+      {target && (
         <Button label={t('weight.target.remove')} variant="destructive" onPress={removeTarget} />
       )}
     </FormSheet>

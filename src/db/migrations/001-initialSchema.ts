@@ -52,6 +52,7 @@ export const INITIAL_SCHEMA = [
     duration_min INTEGER NOT NULL CHECK (duration_min BETWEEN 1 AND 1440),
     distance_km REAL,
     kcal INTEGER NOT NULL CHECK (kcal >= 0),
+    is_kcal_custom INTEGER NOT NULL DEFAULT 0 CHECK (is_kcal_custom IN (0, 1)),
     source TEXT NOT NULL CHECK (source IN ('manual', 'photo'))
   ) STRICT`,
   'CREATE INDEX workouts_date ON workouts (date, started_at_ms)',

@@ -1,5 +1,5 @@
 import type { WeekStartDay } from '../../domain/dates';
-import type { WeightTarget } from '../../domain/weight';
+import type { WeightTarget } from '../../domain/weightTarget';
 import { defineRecord } from './defineRecord';
 
 /** Lets a badge check read only the step days that changed since the previous one. */

@@ -1,11 +1,4 @@
-import {
-  calculateTargetFraction,
-  calculateWeightChange,
-  createWeightTarget,
-  isTargetReached,
-  selectFormulaWeight,
-  stepWeightValue,
-} from '../weight';
+import { calculateWeightChange, selectFormulaWeight, stepWeightValue } from '../weight';
 
 const entries = [
   { id: 'first', date: '2027-01-05', kg: 80 },
@@ -39,41 +32,4 @@ it.each([
   [null, 0.1, 70.1],
 ])('steps %p kg by %p to %p', (value, step, expected) => {
   expect(stepWeightValue(value, step, 'kg')).toBe(expected);
-});
-
-describe('a target', () => {
-  const lossTarget = { targetKg: 72, startKg: 80, startDate: '2026-10-01' };
-  const gainTarget = { targetKg: 68, startKg: 62, startDate: '2026-10-01' };
-
-  it('starts from the current weight', () => {
-    expect(createWeightTarget(68, { date: '2027-01-08', kg: 62 }, null)).toEqual({
-      targetKg: 68,
-      startKg: 62,
-      startDate: '2027-01-08',
-    });
-  });
-
-  it('keeps its starting weight when it moves further in the same direction', () => {
-    expect(createWeightTarget(70, { date: '2027-01-08', kg: 75 }, lossTarget).startKg).toBe(80);
-  });
-
-  it('starts again when its direction changes', () => {
-    expect(createWeightTarget(78, { date: '2027-01-08', kg: 75 }, lossTarget).startKg).toBe(75);
-  });
-
-  it('to gain is not reached below it', () => {
-    expect(isTargetReached(gainTarget, 67.9)).toBe(false);
-  });
-
-  it('to gain is reached at its weight', () => {
-    expect(isTargetReached(gainTarget, 68)).toBe(true);
-  });
-
-  it.each([
-    [82, 0],
-    [78, 0.25],
-    [70, 1],
-  ])('from 80 to 72 kg has, at %p kg, the fraction %p', (kg, expected) => {
-    expect(calculateTargetFraction(lossTarget, kg)).toBe(expected);
-  });
 });

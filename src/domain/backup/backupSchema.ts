@@ -48,7 +48,12 @@ const profileSchema = z.object({
   weeklyStepGoal: goalSchema,
   kcalTarget: goalSchema,
   weightTarget: z
-    .object({ targetKg: kgSchema, startKg: kgSchema, startDate: dateSchema })
+    .object({
+      targetKg: kgSchema,
+      startKg: kgSchema,
+      startEntryDate: dateSchema,
+      startDate: dateSchema,
+    })
     .nullable(),
 });
 
@@ -101,6 +106,7 @@ const workoutSchema = z.object({
   durationMin: z.int().min(1).max(MAX_DURATION_MIN),
   distanceKm: quantitySchema.nullable(),
   kcal: countSchema,
+  isKcalCustom: z.boolean(),
   source: z.enum(['manual', 'photo']),
 });
 

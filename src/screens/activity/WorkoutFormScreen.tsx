@@ -5,12 +5,12 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
-import { useGetEditableWorkoutQuery } from '../../store/endpoints/workoutEndpoints';
+import { useGetWorkoutQuery } from '../../store/endpoints/workoutEndpoints';
 
 export function WorkoutFormScreen({ route }: ScreenProps<'WorkoutForm'>) {
   const { t } = useTranslation();
   const workoutId = route.params?.workoutId;
-  const workoutQuery = useGetEditableWorkoutQuery(workoutId ?? skipToken);
+  const workoutQuery = useGetWorkoutQuery(workoutId ?? skipToken);
 
   if (workoutId !== undefined && workoutQuery.data === undefined) {
     return (
@@ -19,5 +19,5 @@ export function WorkoutFormScreen({ route }: ScreenProps<'WorkoutForm'>) {
       </Screen>
     );
   }
-  return <WorkoutForm editable={workoutQuery.data} />;
+  return <WorkoutForm storedWorkout={workoutQuery.data} />;
 }

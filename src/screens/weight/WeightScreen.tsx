@@ -13,7 +13,10 @@ import { WeightTargetCard } from '../../components/weight/WeightTargetCard';
 import { WeightTargetSheet } from '../../components/weight/WeightTargetSheet';
 import type { WeightEntry } from '../../domain/weight';
 import type { ScreenProps } from '../../navigation/routes';
-import { useListRecentWeightsQuery } from '../../store/endpoints/weightEndpoints';
+import {
+  useGetWeightTargetQuery,
+  useListRecentWeightsQuery,
+} from '../../store/endpoints/weightEndpoints';
 
 type Sheet = { type: 'log' } | { type: 'edit'; entry: WeightEntry } | { type: 'target' };
 
@@ -21,9 +24,11 @@ export function WeightScreen({ navigation, route }: ScreenProps<'Weight'>) {
   const { t } = useTranslation();
   const deleteEntry = useDeleteWeightEntry();
   const recentQuery = useListRecentWeightsQuery();
+  const targetQuery = useGetWeightTargetQuery();
   const [sheet, setSheet] = useState<Sheet | null>(null);
 
-  const latestKg = recentQuery.data?.at(-1)?.kg ?? null;
+  const latestWeight = recentQuery.data?.at(-1) ?? null;
+  const target = targetQuery.data ?? null;
   const isLogSheetRequested = route.params?.isLogSheetOpen ?? false;
   const closeSheet = () => setSheet(null);
   const editEntry = useCallback((entry: WeightEntry) => setSheet({ type: 'edit', entry }), []);
@@ -42,13 +47,17 @@ export function WeightScreen({ navigation, route }: ScreenProps<'Weight'>) {
       header={<ScreenHeader title={t('weight.title')} />}
       footer={<Button label={t('weight.logWeight')} onPress={() => setSheet({ type: 'log' })} />}
     >
-      {recentQuery.data ? (
+      {recentQuery.data && targetQuery.data !== undefined ? (
         <WeightEntryList onEdit={editEntry} onDelete={deleteEntry}>
-          {latestKg === null ? <WeightEmptyCard /> : <WeightChartSection />}
-          <WeightTargetCard latestKg={latestKg} onPress={() => setSheet({ type: 'target' })} />
+          {latestWeight === null ? <WeightEmptyCard /> : <WeightChartSection />}
+          <WeightTargetCard
+            target={target}
+            latestWeight={latestWeight}
+            onPress={() => setSheet({ type: 'target' })}
+          />
         </WeightEntryList>
       ) : (
-        <QueryFallback query={recentQuery} />
+        <QueryFallback query={recentQuery.data ? targetQuery : recentQuery} />
       )}
       {sheet?.type === 'log' && <LogWeightSheet onClose={closeSheet} />}
       {sheet?.type === 'edit' && (
@@ -61,7 +70,9 @@ export function WeightScreen({ navigation, route }: ScreenProps<'Weight'>) {
           onClose={closeSheet}
         />
       )}
-      {sheet?.type === 'target' && <WeightTargetSheet latestKg={latestKg} onClose={closeSheet} />}
+      {sheet?.type === 'target' && (
+        <WeightTargetSheet target={target} latestWeight={latestWeight} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

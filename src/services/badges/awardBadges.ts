@@ -4,24 +4,22 @@ import { findFirstChangedDate, listStepDays } from '../../db/stepDays';
 import { findTargetReachedDate } from '../../db/weightEntries';
 import { findStepBadges, STREAK_BADGE_DAY_COUNTS } from '../../domain/badges';
 import { shiftDate, toLocalDate } from '../../domain/dates';
-import type { Profile } from '../../domain/profile';
 import type { Dependencies } from '../../platform/dependencies';
 import { getProfile } from '../profile';
+import { getWeightTarget, refreshStartWeight } from '../weight/weightTarget';
 
 /** Awards the step and target weight badges. The challenge sync awards the first win. */
 export async function awardBadges(dependencies: Dependencies): Promise<void> {
-  const profile = await getProfile(dependencies);
-  await awardStepBadges(dependencies, profile);
+  await awardStepBadges(dependencies);
   const hasTargetBadge = await recheckTargetBadge(dependencies);
   if (!hasTargetBadge) {
-    await awardTargetBadge(dependencies, profile);
+    await awardTargetBadge(dependencies);
   }
 }
 
-async function awardStepBadges(
-  { clock, database, storage }: Dependencies,
-  { weekStartDay }: Profile,
-): Promise<void> {
+async function awardStepBadges(dependencies: Dependencies): Promise<void> {
+  const { clock, database, storage } = dependencies;
+  const { weekStartDay } = await getProfile(dependencies);
   const nowMs = clock.getNowMs();
   const today = toLocalDate(nowMs);
   const lastCheck = await stepBadgeCheckRecord.read(storage);
@@ -36,7 +34,8 @@ async function awardStepBadges(
 }
 
 /** Revokes or redates the badge after its entry was corrected. Returns whether it is earned. */
-async function recheckTargetBadge({ database, storage }: Dependencies): Promise<boolean> {
+async function recheckTargetBadge(dependencies: Dependencies): Promise<boolean> {
+  const { database, storage } = dependencies;
   const badge = (await listBadges(database)).find(({ code }) => code === 'targetWeight');
   const reachedTarget = await reachedTargetRecord.read(storage);
   // An imported badge has no reached target to check against.
@@ -44,7 +43,8 @@ async function recheckTargetBadge({ database, storage }: Dependencies): Promise<
     return badge !== undefined;
   }
 
-  const earnedDate = await findTargetReachedDate(database, reachedTarget);
+  const target = await refreshStartWeight(dependencies, reachedTarget);
+  const earnedDate = await findTargetReachedDate(database, target);
   if (earnedDate === null) {
     await deleteBadge(database, badge.code);
     await reachedTargetRecord.write(storage, null);
@@ -54,10 +54,9 @@ async function recheckTargetBadge({ database, storage }: Dependencies): Promise<
   return earnedDate !== null;
 }
 
-async function awardTargetBadge(
-  { database, storage }: Dependencies,
-  { weightTarget }: Profile,
-): Promise<void> {
+async function awardTargetBadge(dependencies: Dependencies): Promise<void> {
+  const { database, storage } = dependencies;
+  const weightTarget = await getWeightTarget(dependencies);
   const earnedDate = weightTarget && (await findTargetReachedDate(database, weightTarget));
   if (earnedDate) {
     await reachedTargetRecord.write(storage, weightTarget);

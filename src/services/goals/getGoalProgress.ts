@@ -1,5 +1,6 @@
 import { listBadges } from '../../db/badges';
 import { listStepDays } from '../../db/stepDays';
+import { findLatestWeightEntry } from '../../db/weightEntries';
 import type { EarnedBadge } from '../../domain/badges';
 import { getWeekRange, listDates, type LocalDate } from '../../domain/dates';
 import type { StepDay } from '../../domain/steps';
@@ -7,7 +8,6 @@ import type { Dependencies } from '../../platform/dependencies';
 import { sumBy } from '../../utils/math';
 import { getProfile } from '../profile';
 import { getCurrentStreak } from '../steps/getCurrentStreak';
-import { getLatestWeightKg } from './getLatestWeightKg';
 
 export interface GoalProgress {
   /** All seven days of the current week. */
@@ -26,10 +26,10 @@ export async function getGoalProgress(
   const { database } = dependencies;
   const { stepGoal, weekStartDay, weightTarget } = await getProfile(dependencies);
   const week = getWeekRange(today, weekStartDay);
-  const [storedDays, streakDayCount, weightKg, badges] = await Promise.all([
+  const [storedDays, streakDayCount, latestEntry, badges] = await Promise.all([
     listStepDays(database, week),
     getCurrentStreak(dependencies, today),
-    getLatestWeightKg(dependencies, today),
+    findLatestWeightEntry(database),
     listBadges(database),
   ]);
 
@@ -39,8 +39,7 @@ export async function getGoalProgress(
     ),
     weekStepCount: sumBy(storedDays, day => day.stepCount),
     streakDayCount,
-    kgToTarget:
-      weightTarget && weightKg !== null ? Math.abs(weightKg - weightTarget.targetKg) : null,
+    kgToTarget: weightTarget && latestEntry && Math.abs(latestEntry.kg - weightTarget.targetKg),
     badges,
   };
 }

@@ -1,10 +1,10 @@
+import { findLatestWeightEntry } from '../../db/weightEntries';
 import { getTrailingRange, type LocalDate, shiftDate, toStartOfDay } from '../../domain/dates';
 import { type KcalSuggestion, suggestKcalTarget } from '../../domain/suggestKcalTarget';
 import type { Dependencies } from '../../platform/dependencies';
 import { sumBy } from '../../utils/math';
 import { listDailyActiveKcal } from '../listDailyActiveKcal';
 import { getProfile } from '../profile';
-import { getLatestWeightKg } from './getLatestWeightKg';
 
 const RECENT_ACTIVITY_DAY_COUNT = 14;
 
@@ -14,8 +14,8 @@ export async function getKcalSuggestion(
   today: LocalDate,
 ): Promise<KcalSuggestion | null> {
   const { birthYear, heightCm, sex, weightTarget } = await getProfile(dependencies);
-  const weightKg = await getLatestWeightKg(dependencies, today);
-  if (birthYear === null || heightCm === null || weightKg === null) {
+  const latestEntry = await findLatestWeightEntry(dependencies.database);
+  if (birthYear === null || heightCm === null || latestEntry === null) {
     return null;
   }
 
@@ -27,7 +27,7 @@ export async function getKcalSuggestion(
     sex,
     ageYears: toStartOfDay(today).getFullYear() - birthYear,
     heightCm,
-    weightKg,
+    weightKg: latestEntry.kg,
     targetKg: weightTarget?.targetKg ?? null,
     averageActiveKcal: sumBy(activeDays, day => day.kcal / activeDays.length),
   });

@@ -1,5 +1,6 @@
 import {
   deleteWeightEntry,
+  findLatestWeightEntry,
   type ListedWeightEntry,
   listWeightEntries,
   listWeightEntriesAround,
@@ -63,8 +64,8 @@ export function listWeightEntryPage(
 
 /** Returns the week of change that ends with the latest entry, oldest first. */
 export async function listRecentWeights({ database }: Dependencies): Promise<DatedWeight[]> {
-  const [latestEntry] = await listWeightEntriesBefore(database, null, 1);
-  if (latestEntry === undefined) {
+  const latestEntry = await findLatestWeightEntry(database);
+  if (latestEntry === null) {
     return [];
   }
   const range = getWeightPageRange('week', 0, latestEntry.date);

@@ -14,7 +14,7 @@ import {
   type WeightForecast,
 } from '../../domain/weightTrend';
 import type { Dependencies } from '../../platform/dependencies';
-import { getProfile } from '../profile';
+import { getWeightTarget } from './weightTarget';
 
 /** Returns the entries that determine the trend within the range. */
 export function listTrendEntries(
@@ -37,7 +37,6 @@ export async function getWeightForecast(
   dependencies: Dependencies,
   today: LocalDate,
 ): Promise<WeightForecast> {
-  const { weightTarget } = await getProfile(dependencies);
   const entries = await listTrendEntries(dependencies, getDayRange(today));
-  return calculateForecast(entries, weightTarget, today);
+  return calculateForecast(entries, await getWeightTarget(dependencies), today);
 }

@@ -7,6 +7,7 @@ import {
   removeWeightEntry,
   saveWeightEntry,
 } from '../../services/weight/weightLog';
+import { getWeightTarget } from '../../services/weight/weightTarget';
 import { getWeightForecast } from '../../services/weight/weightTrend';
 import { localApi } from '../localApi';
 import { toQueryFn } from '../toQueryFn';
@@ -19,6 +20,10 @@ const weightApi = localApi.injectEndpoints({
     }),
     getWeightForecast: build.query({
       queryFn: toQueryFn(getWeightForecast),
+      providesTags: ['Profile', 'Weight'],
+    }),
+    getWeightTarget: build.query({
+      queryFn: toQueryFn(getWeightTarget),
       providesTags: ['Profile', 'Weight'],
     }),
     listRecentWeights: build.query({
@@ -52,6 +57,7 @@ const weightApi = localApi.injectEndpoints({
 export const {
   useGetWeightChartQuery,
   useGetWeightForecastQuery,
+  useGetWeightTargetQuery,
   useListRecentWeightsQuery,
   useListWeightEntriesInfiniteQuery,
   useRemoveWeightEntryMutation,

@@ -2,8 +2,8 @@ import { deleteWorkout, upsertWorkouts } from '../../db/workouts';
 import type { LocalDate } from '../../domain/dates';
 import type { Workout } from '../../domain/workouts';
 import { analyseExercisePhoto } from '../../services/workouts/analyseExercisePhoto';
-import { getEditableWorkout } from '../../services/workouts/getEditableWorkout';
 import { getFormulaWeight } from '../../services/workouts/getFormulaWeight';
+import { getWorkout } from '../../services/workouts/getWorkout';
 import {
   FIRST_PAGE_MAX_DATE,
   getWorkoutPage,
@@ -15,7 +15,7 @@ import { toQueryFn } from '../toQueryFn';
 
 export const {
   useListWorkoutPagesInfiniteQuery,
-  useGetEditableWorkoutQuery,
+  useGetWorkoutQuery,
   useGetFormulaWeightQuery,
   useSaveWorkoutMutation,
   useDeleteWorkoutMutation,
@@ -30,8 +30,8 @@ export const {
       providesTags: ['Profile', 'Workouts'],
     }),
     // A form's initial values: read each time it opens, and not again after it deletes the workout.
-    getEditableWorkout: build.query({
-      queryFn: toQueryFn(getEditableWorkout),
+    getWorkout: build.query({
+      queryFn: toQueryFn(getWorkout),
       keepUnusedDataFor: 0,
     }),
     getFormulaWeight: build.query({

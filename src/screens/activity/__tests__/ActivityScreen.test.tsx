@@ -46,8 +46,19 @@ it('recalculates kcal that came from the formula when the duration is edited', a
   expect(screen.getByLabelText('Calories')).toHaveDisplayValue('686');
 });
 
+it('recalculates kcal that the formula gave for an earlier weight', async () => {
+  await editRun({ kcal: 392 });
+
+  await enterText('Duration', '60');
+
+  expect(screen.getByLabelText('Calories')).toHaveDisplayValue('686');
+});
+
 it('keeps kcal that the user typed earlier when the duration is edited', async () => {
-  await editRun({ kcal: 410 });
+  await editRun();
+  await enterText('Calories', '410');
+  await pressButton('Save workout');
+  await pressButton('Run');
 
   await enterText('Duration', '60');
 

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { enterText, pressButton } from '../../../test-utils/renderApp';
 import { openWeight } from './openWeight';
 
-const weightTarget = { targetKg: 72, startKg: 80, startDate: '2026-10-01' };
+const weightTarget = {
+  targetKg: 72,
+  startKg: 80,
+  startEntryDate: '2026-10-01',
+  startDate: '2026-10-01',
+};
 
 it('shows the progress toward the target', async () => {
   await openWeight({ '2027-01-07': 75.4 }, { weightTarget });
@@ -21,6 +26,19 @@ it('logs the current weight with the first target of a user without entries', as
   expect(
     await screen.findByLabelText('Weight chart with 1 point: 62.0 kg. Target line at 68.0 kg.'),
   ).toBeOnTheScreen();
+});
+
+it('measures from the corrected weight after the starting entry is edited', async () => {
+  await openWeight({ '2027-01-07': 57 });
+  await pressButton('Set a target weight');
+  await enterText('Target weight', '70');
+  await pressButton('Save target');
+
+  await pressButton('Yesterday');
+  await enterText('Your weight', '75');
+  await pressButton('Save');
+
+  expect(await screen.findByText('5.0 kg to go')).toBeOnTheScreen();
 });
 
 it('refuses a target that equals the current weight', async () => {

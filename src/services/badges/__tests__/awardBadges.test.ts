@@ -1,6 +1,7 @@
 import { listBadges } from '../../../db/badges';
 import { upsertWeightEntries } from '../../../db/weightEntries';
 import { listDates } from '../../../domain/dates';
+import { convertToKg } from '../../../domain/units';
 import { createTestDependencies } from '../../../test-utils/createTestDependencies';
 import { seedSteps } from '../../../test-utils/seedSteps';
 import { updateProfile } from '../../profile';
@@ -89,7 +90,12 @@ describe('the target weight badge, from 62 kg to 68 kg', () => {
   beforeEach(async () => {
     await logWeight('2027-01-01', 62);
     await updateProfile(dependencies, {
-      weightTarget: { startKg: 62, targetKg: 68, startDate: '2027-01-01' },
+      weightTarget: {
+        startKg: 62,
+        targetKg: 68,
+        startEntryDate: '2027-01-01',
+        startDate: '2027-01-01',
+      },
     });
   });
 
@@ -103,6 +109,27 @@ describe('the target weight badge, from 62 kg to 68 kg', () => {
     await logWeight('2027-01-05', 68);
 
     expect(await awardAndListDates()).toEqual({ targetWeight: '2027-01-05' });
+  });
+
+  it('is awarded for 149.9 lb, which is how 68 kg is displayed', async () => {
+    await logWeight('2027-01-05', convertToKg(149.9, 'lb'));
+
+    expect(await awardAndListDates()).toEqual({ targetWeight: '2027-01-05' });
+  });
+
+  it('is not awarded when the starting entry is corrected to 72 kg', async () => {
+    await logWeight('2027-01-01', 72);
+
+    expect(await awardAndListDates()).toEqual({});
+  });
+
+  it('is revoked when a corrected starting entry reverses the direction', async () => {
+    await logWeight('2027-01-05', 71);
+    await awardAndListDates();
+
+    await logWeight('2027-01-01', 72);
+
+    expect(await awardAndListDates()).toEqual({});
   });
 
   it('is not awarded for an entry from before the target was set', async () => {
@@ -125,7 +152,12 @@ describe('the target weight badge, from 62 kg to 68 kg', () => {
     await awardAndListDates();
 
     await updateProfile(dependencies, {
-      weightTarget: { startKg: 68, targetKg: 72, startDate: '2027-01-08' },
+      weightTarget: {
+        startKg: 68,
+        targetKg: 72,
+        startEntryDate: '2027-01-05',
+        startDate: '2027-01-08',
+      },
     });
 
     expect(await awardAndListDates()).toEqual({ targetWeight: '2027-01-05' });
