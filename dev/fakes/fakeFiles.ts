@@ -61,6 +61,11 @@ export class FakeFileStorage implements FileStorage {
       .map(([name, bytes]) => ({ name, sizeBytes: bytes.length }));
   }
 
+  async listDirectories(directory: string): Promise<string[]> {
+    const nestedPaths = Object.keys(this.getTree(directory)).filter(path => path.includes('/'));
+    return [...new Set(nestedPaths.map(path => path.slice(0, path.indexOf('/'))))];
+  }
+
   async deletePath(path: string): Promise<void> {
     this.bytesByPath.delete(path);
     for (const relativePath of Object.keys(this.getTree(path))) {

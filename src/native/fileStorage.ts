@@ -17,6 +17,11 @@ export function createPrivateDirectory(absolutePath: string): Promise<void> {
   return fs.mkdir(absolutePath, { NSURLIsExcludedFromBackupKey: true });
 }
 
+async function readDirectory(directory: string) {
+  const absolutePath = toAbsolutePath(directory);
+  return (await fs.exists(absolutePath)) ? fs.readDir(absolutePath) : [];
+}
+
 async function deletePath(path: string): Promise<void> {
   if (await fs.exists(toAbsolutePath(path))) {
     await fs.unlink(toAbsolutePath(path));
@@ -45,12 +50,14 @@ export const fileStorage: FileStorage = {
   },
 
   async listFiles(directory) {
-    if (!(await fs.exists(toAbsolutePath(directory)))) {
-      return [];
-    }
-    const entries = await fs.readDir(toAbsolutePath(directory));
+    const entries = await readDirectory(directory);
     return entries
       .filter(entry => entry.isFile())
       .map(({ name, size }) => ({ name, sizeBytes: size }));
+  },
+
+  async listDirectories(directory) {
+    const entries = await readDirectory(directory);
+    return entries.filter(entry => entry.isDirectory()).map(entry => entry.name);
   },
 };

@@ -13,6 +13,8 @@ export interface FileStorage {
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Returns the files directly inside `directory`, or none if it does not exist. */
   listFiles(directory: string): Promise<{ name: string; sizeBytes: number }[]>;
+  /** Returns the names of the directories directly inside `directory`, or none if it is missing. */
+  listDirectories(directory: string): Promise<string[]>;
   /** Deletes a file or a directory tree. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
 }
