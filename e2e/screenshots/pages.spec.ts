@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { captureState } from '../support/captureState';
 import { openApp, pressButton } from '../support/phone';
-import { createEmailAddress, getMailedCode, signUpOnServer } from '../support/signUpOnServer';
+import { getMailedCode, signUpOnServer } from '../support/signUpOnServer';
 import { API_URL } from '../support/urls';
 
 async function capturePage(page: Page, heading: string, stateName: string) {
@@ -38,7 +38,7 @@ test('the page of a shared invite link', async ({ page }) => {
 });
 
 test('the account deletion pages', async ({ page }) => {
-  const email = createEmailAddress();
+  const email = 'former.walker@example.com';
   await page.goto(`${API_URL.origin}/delete-account`);
   await capturePage(page, 'Delete your account', 'page-deletion');
 

@@ -3,10 +3,6 @@ import type { Page } from '@playwright/test';
 import { pressButton } from './phone';
 import { API_URL } from './urls';
 
-export function createEmailAddress(): string {
-  return `${randomUUID()}@example.com`;
-}
-
 export async function getMailedCode(page: Page, email: string): Promise<string> {
   const response = await page.request.get(`${API_URL.origin}/dev/mail`);
   const mails: { to: string; code: string }[] = await response.json();
@@ -15,7 +11,7 @@ export async function getMailedCode(page: Page, email: string): Promise<string> 
 
 /** From the email step, signs in to the real server with a new address, and returns the address. */
 export async function signUpOnServer(page: Page, displayName: string): Promise<string> {
-  const email = createEmailAddress();
+  const email = `${randomUUID()}@example.com`;
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await pressButton(page, 'Email me a code');
   const codeField = page.getByRole('textbox', { name: 'Code' });
