@@ -14,7 +14,7 @@ export const BADGE_CODES = [
 export type BadgeCode = (typeof BADGE_CODES)[number];
 
 export const STREAK_BADGE_DAY_COUNTS = { firstGoal: 1, streak7: 7, streak30: 30 };
-const WEEK_BADGE_STEP_COUNT = 100_000;
+export const WEEK_BADGE_STEP_COUNT = 100_000;
 
 export interface EarnedBadge {
   code: BadgeCode;

@@ -7,20 +7,44 @@ import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { ProgressBar } from '../ProgressBar';
 import { BadgeBurst } from './BadgeBurst';
 import { BadgeMedal } from './BadgeMedal';
+import type { BadgeProgress } from './getBadgeProgress';
 
 interface Props {
   code: BadgeCode;
   earnedDate: LocalDate | undefined;
+  /** Shown until the badge is earned. */
+  progress?: BadgeProgress;
   isCelebration?: boolean;
   onClose: () => void;
 }
 
-export function BadgeSheet({ code, earnedDate, isCelebration = false, onClose }: Props) {
+export function BadgeSheet({ code, earnedDate, progress, isCelebration = false, onClose }: Props) {
   const { t } = useTranslation();
   const name = t(`goals.badge.${code}.name`);
   const medal = <BadgeMedal code={code} isEarned={earnedDate !== undefined} size={120} />;
+
+  function renderStatus() {
+    if (!earnedDate && progress && progress.fraction !== null) {
+      return (
+        <View style={styles.progress}>
+          <ProgressBar fraction={progress.fraction} color="achievement" />
+          <AppText variant="captionStrong" color="achievement" align="center">
+            {progress.label}
+          </AppText>
+        </View>
+      );
+    }
+    return (
+      <AppText variant="caption" color="textTertiary">
+        {earnedDate
+          ? t('goals.earnedOn', { date: formatDate(earnedDate, 'monthDayYear') })
+          : t('goals.locked')}
+      </AppText>
+    );
+  }
 
   return (
     <BottomSheet title={name} isTitleHidden onClose={onClose}>
@@ -37,11 +61,7 @@ export function BadgeSheet({ code, earnedDate, isCelebration = false, onClose }:
         <AppText color="textSecondary" align="center">
           {t(earnedDate ? `goals.praise.${code}` : `goals.badge.${code}.description`)}
         </AppText>
-        <AppText variant="caption" color="textTertiary">
-          {earnedDate
-            ? t('goals.earnedOn', { date: formatDate(earnedDate, 'monthDayYear') })
-            : t('goals.locked')}
-        </AppText>
+        {renderStatus()}
       </View>
       <Button
         label={t(isCelebration ? 'goals.celebrate' : 'common.done')}
@@ -54,4 +74,5 @@ export function BadgeSheet({ code, earnedDate, isCelebration = false, onClose }:
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
+  progress: { width: '70%', gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BADGE_CODES, type BadgeCode, STREAK_BADGE_DAY_COUNTS } from '../../domain/badges';
+import { BADGE_CODES, type BadgeCode } from '../../domain/badges';
 import { formatDate } from '../../i18n/formatDates';
-import { formatNumber, formatWeight } from '../../i18n/formatNumbers';
 import type { GoalProgress } from '../../services/goals/getGoalProgress';
-import { useProfile, useToday } from '../../store/hooks';
+import { useProfile } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { BadgeMedal } from './BadgeMedal';
 import { BadgeSheet } from './BadgeSheet';
+import { getBadgeProgress } from './getBadgeProgress';
 
 interface Props {
   progress: GoalProgress;
@@ -19,39 +19,11 @@ interface Props {
 
 export function BadgesCard({ progress }: Props) {
   const { t } = useTranslation();
-  const today = useToday();
-  const { stepGoal, weightUnit } = useProfile();
+  const profile = useProfile();
   const [openCode, setOpenCode] = useState<BadgeCode | null>(null);
 
   const getEarnedDate = (code: BadgeCode) =>
     progress.badges.find(badge => badge.code === code)?.earnedDate;
-
-  function describeProgress(code: BadgeCode): string {
-    switch (code) {
-      case 'firstGoal': {
-        const stepCount = progress.weekDays.find(day => day.date === today)?.stepCount ?? 0;
-        return t('goals.progress.remaining', {
-          amount: formatNumber(Math.max(0, stepGoal - stepCount)),
-        });
-      }
-      case 'streak7':
-      case 'streak30':
-        return t('goals.progress.streak', {
-          dayCount: progress.streakDayCount,
-          requiredDayCount: STREAK_BADGE_DAY_COUNTS[code],
-        });
-      case 'firstWin':
-        return t('goals.progress.firstWin');
-      case 'week100k':
-        return t('goals.progress.week', { stepCount: formatNumber(progress.weekStepCount) });
-      case 'targetWeight':
-        return progress.kgToTarget === null
-          ? t('goals.progress.noTarget')
-          : t('goals.progress.remaining', {
-              amount: formatWeight(progress.kgToTarget, weightUnit),
-            });
-    }
-  }
 
   return (
     <Card tint="achievement" style={styles.grid}>
@@ -64,7 +36,9 @@ export function BadgesCard({ progress }: Props) {
               {t(`goals.badge.${code}.name`)}
             </AppText>
             <AppText variant="footnote" color="textTertiary" align="center">
-              {earnedDate ? formatDate(earnedDate, 'monthDayYear') : describeProgress(code)}
+              {earnedDate
+                ? formatDate(earnedDate, 'monthDayYear')
+                : getBadgeProgress(code, progress, profile).label}
             </AppText>
           </AppPressable>
         );
@@ -73,6 +47,7 @@ export function BadgesCard({ progress }: Props) {
         <BadgeSheet
           code={openCode}
           earnedDate={getEarnedDate(openCode)}
+          progress={getBadgeProgress(openCode, progress, profile)}
           onClose={() => setOpenCode(null)}
         />
       )}

@@ -4,18 +4,21 @@ import { findLatestWeightEntry } from '../../db/weightEntries';
 import type { EarnedBadge } from '../../domain/badges';
 import { getWeekRange, listDates, type LocalDate } from '../../domain/dates';
 import type { StepDay } from '../../domain/steps';
+import { calculateTargetFraction } from '../../domain/weightTarget';
 import type { Dependencies } from '../../platform/dependencies';
 import { sumBy } from '../../utils/math';
 import { getProfile } from '../profile';
 import { getCurrentStreak } from '../steps/getCurrentStreak';
+import { getWeightTarget } from '../weight/weightTarget';
 
 export interface GoalProgress {
   /** All seven days of the current week. */
   weekDays: StepDay[];
+  todayStepCount: number;
   weekStepCount: number;
   streakDayCount: number;
   /** Null without a target or an entry. */
-  kgToTarget: number | null;
+  weight: { remainingKg: number; fraction: number } | null;
   badges: EarnedBadge[];
 }
 
@@ -24,12 +27,13 @@ export async function getGoalProgress(
   today: LocalDate,
 ): Promise<GoalProgress> {
   const { database } = dependencies;
-  const { stepGoal, weekStartDay, weightTarget } = await getProfile(dependencies);
+  const { stepGoal, weekStartDay } = await getProfile(dependencies);
   const week = getWeekRange(today, weekStartDay);
-  const [storedDays, streakDayCount, latestEntry, badges] = await Promise.all([
+  const [storedDays, streakDayCount, latestEntry, target, badges] = await Promise.all([
     listStepDays(database, week),
     getCurrentStreak(dependencies, today),
     findLatestWeightEntry(database),
+    getWeightTarget(dependencies),
     listBadges(database),
   ]);
 
@@ -37,9 +41,14 @@ export async function getGoalProgress(
     weekDays: listDates(week).map(
       date => storedDays.find(day => day.date === date) ?? { date, stepCount: 0, stepGoal },
     ),
+    todayStepCount: storedDays.find(day => day.date === today)?.stepCount ?? 0,
     weekStepCount: sumBy(storedDays, day => day.stepCount),
     streakDayCount,
-    kgToTarget: weightTarget && latestEntry && Math.abs(latestEntry.kg - weightTarget.targetKg),
+    weight: target &&
+      latestEntry && {
+        remainingKg: Math.abs(latestEntry.kg - target.targetKg),
+        fraction: calculateTargetFraction(target, latestEntry.kg),
+      },
     badges,
   };
 }

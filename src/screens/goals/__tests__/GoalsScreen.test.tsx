@@ -77,6 +77,15 @@ it('shows the progress of a locked badge', async () => {
   expect(await screen.findByText('2 of 7 days')).toBeOnTheScreen();
 });
 
+it("repeats the progress in a locked badge's sheet", async () => {
+  await startWithSteps({ '2027-01-08': 1500 });
+  await pressButton('Goals and badges');
+
+  await pressButton('100k week');
+
+  expect(screen.getAllByText('1,500 so far', { includeHiddenElements: true })).toHaveLength(2);
+});
+
 describe('celebration', () => {
   it('plays haptic feedback once', async () => {
     const { haptics } = await startWithSteps({ '2027-01-08': 8000 });
