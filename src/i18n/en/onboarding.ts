@@ -27,7 +27,7 @@ export const onboarding = {
   },
   aboutYou: {
     title: 'A little about you',
-    subtitle: 'It makes distance and calories more accurate.\nEvery field is optional.',
+    subtitle: 'For more accurate distance and calories.\nEvery field is optional.',
     units: 'Units',
     metric: 'kg, cm',
     imperial: 'lb, ft',

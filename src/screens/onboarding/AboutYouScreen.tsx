@@ -13,12 +13,14 @@ import { convertToKg } from '../../domain/units';
 import { WEIGHT_LIMITS } from '../../domain/weight';
 import { useNumberField, validateFields } from '../../hooks/useNumberField';
 import { useCompleteOnboardingMutation } from '../../store/endpoints/profileEndpoints';
+import { useListRecentWeightsQuery } from '../../store/endpoints/weightEndpoints';
 import { useProfile } from '../../store/hooks';
 
 export function AboutYouScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
   const [completeOnboarding, { isError }] = useCompleteOnboardingMutation();
+  const { data: importedWeights = [] } = useListRecentWeightsQuery();
 
   const [unitSystem, setUnitSystem] = useState<keyof typeof UNIT_SYSTEMS>(
     profile.weightUnit === 'kg' ? 'metric' : 'imperial',
@@ -65,7 +67,10 @@ export function AboutYouScreen() {
         onChange={setUnitSystem}
       />
       <FormCard>
-        <NumberField label={t('onboarding.aboutYou.weight')} field={weight} />
+        {/* The weight becomes today's entry, which could replace an imported one. */}
+        {importedWeights.length === 0 && (
+          <NumberField label={t('onboarding.aboutYou.weight')} field={weight} />
+        )}
         <BodyFields form={bodyForm} />
       </FormCard>
     </OnboardingPage>

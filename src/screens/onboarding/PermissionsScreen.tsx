@@ -41,13 +41,14 @@ export function PermissionsScreen({ navigation }: ScreenProps<'Permissions'>) {
       subtitle={t('subtitle')}
       buttons={
         <>
-          <Button label={t('allow')} onPress={requestPermissions} />
           <Button
             label={t('notNow')}
             variant="text"
             isCompact
             onPress={() => navigation.navigate('AboutYou')}
           />
+          {/* It is where "Get started" was, so that a double tap cannot skip the permissions. */}
+          <Button label={t('allow')} onPress={requestPermissions} />
         </>
       }
     >

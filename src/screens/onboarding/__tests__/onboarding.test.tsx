@@ -11,6 +11,7 @@ import {
   renderApp,
   restartApp,
 } from '../../../test-utils/renderApp';
+import { seedWeights } from '../../../test-utils/seedWeights';
 
 function renderFreshInstall() {
   return renderApp({
@@ -91,6 +92,16 @@ it('stores the weight as the first entry', async () => {
   expect(await listWeightEntries(database, getDayRange('2027-01-08'))).toMatchObject([
     { kg: 82.5 },
   ]);
+});
+
+it('does not ask for the weight after weights were imported', async () => {
+  await seedWeights(await renderFreshInstall(), { '2027-01-08': 80 });
+
+  await pressButton('Get started');
+  await pressButton('Not now');
+
+  await screen.findByLabelText('Birth year');
+  expect(screen.queryByLabelText('Current weight')).not.toBeOnTheScreen();
 });
 
 it("shows an invalid field's range in the user's unit", async () => {
