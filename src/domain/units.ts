@@ -33,7 +33,8 @@ export function convertFromCm(cm: number, unit: LengthUnit): number {
   return cm / CM_PER_UNIT[unit];
 }
 
-export function convertToFeetAndInches(cm: number): { feet: number; inches: number } {
-  const totalInches = Math.round(convertFromCm(cm, 'in'));
+/** Rounds to `decimalCount` decimals first, so that 71.99 in is 6 ft and not 5 ft 12 in. */
+export function convertToFeetAndInches(cm: number, decimalCount = 0) {
+  const totalInches = Number(convertFromCm(cm, 'in').toFixed(decimalCount));
   return { feet: Math.floor(totalInches / INCHES_PER_FOOT), inches: totalInches % INCHES_PER_FOOT };
 }

@@ -19,7 +19,9 @@ export function useBodyForm(lengthUnit: LengthUnit) {
   const profile = useProfile();
   const currentYear = toStartOfDay(useToday()).getFullYear();
   const imperialHeight =
-    profile.heightCm === null ? null : convertToFeetAndInches(profile.heightCm);
+    profile.heightCm === null
+      ? null
+      : convertToFeetAndInches(profile.heightCm, HEIGHT_LIMITS.inches.decimalCount);
 
   const [sex, setSex] = useState(profile.sex);
   const birthYear = useNumberField({

@@ -38,6 +38,12 @@ it('does not round a height that was shown in inches but not edited', async () =
   expect((await getProfile(dependencies)).heightCm).toBe(174);
 });
 
+it('shows the half inch of a stored height', async () => {
+  await openProfile({ heightCm: 179.07, lengthUnit: 'in' });
+
+  expect(await screen.findByLabelText('Inches')).toHaveDisplayValue('10.5');
+});
+
 it('refuses a birth year in the future', async () => {
   await openProfile();
 
