@@ -1,8 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DURATION_LIMITS, stepDuration } from '../../domain/workouts';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { NumberFieldState } from '../../hooks/useNumberField';
 import { formatMinutes } from '../../i18n/formatWorkouts';
 import { spacing, textVariants } from '../../theme';
@@ -22,7 +23,7 @@ interface Props {
 
 export function DurationCard({ field }: Props) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const setDuration = (durationMin: number) => field.setText(String(durationMin));
 
   return (

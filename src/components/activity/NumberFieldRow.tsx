@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { NumberFieldState } from '../../hooks/useNumberField';
 import { spacing } from '../../theme';
 import { ListRow } from '../ListRow';
@@ -17,7 +18,7 @@ interface Props {
 }
 
 export function NumberFieldRow({ label, detail, field, children }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../theme';
 
 const MIN_PANEL_WIDTH = 130;
@@ -10,7 +11,7 @@ interface Props {
 
 /** Panels of equal width side by side. With large text they wrap, one to a line. */
 export function PanelRow({ children }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <View style={styles.row}>

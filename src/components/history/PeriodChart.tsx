@@ -24,6 +24,7 @@ export function PeriodChart({ history }: Props) {
     ? createHourlyBars(hourlyValues, locale.uses24HourClock())
     : createDailyBars(history, today);
   const highestBar = findHighest(bars);
+  const goal = period === 'day' ? undefined : (dailyGoal ?? undefined);
   const names = {
     metric: t(`history.metrics.${metric}`),
     period: formatPeriod(period, range, today),
@@ -43,7 +44,8 @@ export function PeriodChart({ history }: Props) {
       summary={summary}
       formatValue={value => formatMetricValue(metric, value)}
       color={COLOR_BY_METRIC[metric]}
-      goal={period === 'day' || dailyGoal === null ? undefined : dailyGoal}
+      goal={goal}
+      hasYAxis={days.length > 0 || goal !== undefined}
       height={CHART_HEIGHT}
     />
   );

@@ -7,7 +7,7 @@ export const reminders = {
     nudge: 'A nudge, unless you walk first',
     weighIn: 'Your daily weigh-in',
     noneTitle: 'None planned',
-    noneMessage: 'Set up a nudge or a weigh-in below',
+    noneMessage: 'Check the settings below',
   },
   permission: {
     undetermined: {

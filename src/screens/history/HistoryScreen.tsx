@@ -18,6 +18,7 @@ import {
   type HistoryMetric,
   type HistoryPeriod,
 } from '../../domain/history';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useGetPeriodHistoryQuery } from '../../store/endpoints/historyEndpoints';
 import { useIsPremium, useToday } from '../../store/hooks';
 import { spacing } from '../../theme';
@@ -26,7 +27,8 @@ const METRIC_CONTROL_WIDTH = 188;
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const today = useToday();
   const isFocused = useIsFocused();
   const isPremium = useIsPremium();

@@ -1,4 +1,5 @@
 import {
+  DAYS_PER_WEEK,
   getTrailingRange,
   getWeekRange,
   listDates,
@@ -13,7 +14,7 @@ import { listDailyValues } from './metricValues';
 
 export const AVERAGE_DAY_COUNT = 30;
 export const MIN_PATTERN_DAY_COUNT = 7;
-const PATTERN_DAY_COUNT = 8 * 7;
+const PATTERN_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
 export interface WeekdayAverage {
   /** The weekday's date in the current week. */

@@ -98,7 +98,7 @@ async function getPeriodPage(
   };
 }
 
-/** A day without an entry gives way to the latest earlier day that has one. */
+/** For a day without an entry, returns the latest earlier day that has one. */
 async function resolvePageRange(
   { database }: Dependencies,
   { period, pageIndex, today }: ChartRequest<PagedWeightPeriod>,
