@@ -11,6 +11,7 @@ import {
   listLatestCoachMessages,
 } from '../../db/coachMessages';
 import { coachConsentRecord } from '../../db/records/coachConsentRecord';
+import { coachContextStartRecord } from '../../db/records/coachContextStartRecord';
 import { entitlementRecord } from '../../db/records/entitlementRecord';
 import type { CoachMessage } from '../../domain/coach';
 import { toLocalDate } from '../../domain/dates';
@@ -34,22 +35,40 @@ function toCoachTurn({ role, text }: CoachMessage): CoachTurn {
   return { role, text: role === 'user' ? text.slice(0, MAX_COACH_QUESTION_LENGTH) : text };
 }
 
-async function createCoachRequest(dependencies: Dependencies): Promise<CoachRequest> {
+/** Earlier replies, imported ones included, can quote the summary, so sending them needs consent. */
+async function omitMessagesNeedingConsent(
+  { database, storage }: Dependencies,
+  messages: CoachMessage[],
+  questionId: string,
+): Promise<CoachMessage[]> {
+  let startId = await coachContextStartRecord.read(storage);
+  if (startId === null || !(await hasCoachMessage(database, startId))) {
+    startId = questionId;
+    await coachContextStartRecord.write(storage, startId);
+  }
+  const startIndex = messages.findIndex(message => message.id === startId);
+  return startIndex === -1 ? messages : messages.slice(startIndex);
+}
+
+async function createCoachRequest(
+  dependencies: Dependencies,
+  questionId: string,
+): Promise<CoachRequest> {
   const { clock, database, storage } = dependencies;
-  const [messages, hasConsent, entitlement] = await Promise.all([
+  const [latestMessages, hasConsent, entitlement] = await Promise.all([
     listLatestCoachMessages(database, { limit: MAX_COACH_MESSAGE_COUNT }),
     coachConsentRecord.read(storage),
     entitlementRecord.read(storage),
   ]);
-  const request = {
-    messages: messages.map(toCoachTurn).reverse(),
-    receipt: entitlement?.receipt ?? null,
-  };
+  const messages = latestMessages.reverse();
+  const receipt = entitlement?.receipt ?? null;
   if (!hasConsent) {
-    return request;
+    const sentMessages = await omitMessagesNeedingConsent(dependencies, messages, questionId);
+    return { messages: sentMessages.map(toCoachTurn), receipt };
   }
+  await coachContextStartRecord.write(storage, null);
   const summary = await getCoachSummary(dependencies, toLocalDate(clock.getNowMs()));
-  return { ...request, summary };
+  return { messages: messages.map(toCoachTurn), receipt, summary };
 }
 
 /** A question is stored before it is sent, so that it can be retried after a restart. */
@@ -68,7 +87,7 @@ export async function requestCoachReply(
   questionId: string,
 ): Promise<void> {
   const { api, clock, database } = dependencies;
-  const text = await api.coach.askCoach(await createCoachRequest(dependencies));
+  const text = await api.coach.askCoach(await createCoachRequest(dependencies, questionId));
   const reply = { id: createUuid(), role: 'assistant', text } as const;
   await database.runInTransaction(async transaction => {
     if (await hasCoachMessage(transaction, questionId)) {

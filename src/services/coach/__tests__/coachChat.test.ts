@@ -26,6 +26,22 @@ async function sendRequest(dependencies) {
   return coachRequestSchema.parse(dependencies.api.coach.requests[0].body);
 }
 
+/** Returns the roles of the messages that were sent. */
+async function askNextQuestion(dependencies, id = 'next') {
+  await saveCoachQuestion(dependencies, { id, text: 'And today?' });
+  await requestCoachReply(dependencies, id);
+  return dependencies.api.coach.requests.at(-1).body.messages.map(message => message.role);
+}
+
+async function createChatAfterWithdrawal() {
+  const dependencies = await createChatWithQuestion();
+  await sendRequest(dependencies);
+  await coachConsentRecord.write(dependencies.storage, true);
+  await askNextQuestion(dependencies, 'with-summary');
+  await coachConsentRecord.write(dependencies.storage, false);
+  return dependencies;
+}
+
 async function listRoles({ database }) {
   const messages = await listLatestCoachMessages(database, { limit: 10 });
   return messages.map(message => message.role).reverse();
@@ -51,8 +67,33 @@ it('attaches a 14-day summary with consent', async () => {
   expect(summary.days).toHaveLength(14);
 });
 
+it('omits the messages from before consent was withdrawn', async () => {
+  const dependencies = await createChatAfterWithdrawal();
+
+  expect(await askNextQuestion(dependencies)).toEqual(['user']);
+});
+
+it('sends the messages since consent was withdrawn', async () => {
+  const dependencies = await createChatAfterWithdrawal();
+  await askNextQuestion(dependencies, 'without-summary');
+
+  expect(await askNextQuestion(dependencies)).toEqual(['user', 'assistant', 'user']);
+});
+
+it('omits an imported reply without consent', async () => {
+  const dependencies = await createChatWithQuestion();
+  await insertCoachMessages(dependencies.database, [
+    { id: 'imported', role: 'assistant', text: 'You weigh 82 kg.', createdAtMs: 0 },
+  ]);
+
+  const { messages } = await sendRequest(dependencies);
+
+  expect(messages).toEqual([{ role: 'user', text: 'How am I doing?' }]);
+});
+
 it('sends the latest 20 messages of a longer chat', async () => {
   const dependencies = await createChatWithQuestion();
+  await coachConsentRecord.write(dependencies.storage, true);
   const earlierMessages = Array.from({ length: 30 }, (_, index) => ({
     id: `earlier-${index}`,
     role: index % 2 === 0 ? 'user' : 'assistant',
