@@ -4,6 +4,7 @@ import Bean from 'lucide-react-native/icons/bean';
 import CakeSlice from 'lucide-react-native/icons/cake-slice';
 import Carrot from 'lucide-react-native/icons/carrot';
 import Coffee from 'lucide-react-native/icons/coffee';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Croissant from 'lucide-react-native/icons/croissant';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Drumstick from 'lucide-react-native/icons/drumstick';
@@ -12,6 +13,7 @@ import Fish from 'lucide-react-native/icons/fish';
 import Milk from 'lucide-react-native/icons/milk';
 import Nut from 'lucide-react-native/icons/nut';
 import Popcorn from 'lucide-react-native/icons/popcorn';
+import Sandwich from 'lucide-react-native/icons/sandwich';
 import Soup from 'lucide-react-native/icons/soup';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wheat from 'lucide-react-native/icons/wheat';
@@ -23,6 +25,7 @@ const ICONS_BY_CATEGORY: Record<FoodCategory, LucideIcon> = {
   bread: Croissant,
   cheese: Milk,
   condiment: Droplet,
+  curry: CookingPot,
   dairy: Milk,
   dish: Utensils,
   drink: Coffee,
@@ -33,6 +36,7 @@ const ICONS_BY_CATEGORY: Record<FoodCategory, LucideIcon> = {
   legume: Bean,
   meat: Drumstick,
   nut: Nut,
+  sandwich: Sandwich,
   snack: Popcorn,
   soup: Soup,
   sweet: CakeSlice,

@@ -1,7 +1,11 @@
 import { COMMON_FOODS_BY_CATEGORY } from '../commonFoods';
+import { NDB_NUMBERS_BY_INGREDIENT } from '../commonFoods/ingredients';
 import foodTable from '../foodTable.json';
 
 const commonFoods = Object.values(COMMON_FOODS_BY_CATEGORY).flat();
+const commonNdbNumbers = commonFoods
+  .map(([source]) => source)
+  .filter(source => typeof source === 'string');
 
 function findDuplicates(values) {
   return values.filter((value, index) => values.indexOf(value) !== index);
@@ -11,14 +15,17 @@ it('bundles all 8,789 foods of SR28', () => {
   expect(foodTable).toHaveLength(8789);
 });
 
-it('has a USDA row for every common food', () => {
+it.each([
+  ['common food', commonNdbNumbers],
+  ['ingredient', Object.values(NDB_NUMBERS_BY_INGREDIENT)],
+])('has a USDA row for every %s', (_, usedNdbNumbers) => {
   const ndbNumbers = new Set(foodTable.map(([ndbNumber]) => ndbNumber));
 
-  expect(commonFoods.filter(([ndbNumber]) => !ndbNumbers.has(ndbNumber))).toEqual([]);
+  expect(usedNdbNumbers.filter(ndbNumber => !ndbNumbers.has(ndbNumber))).toEqual([]);
 });
 
 it('lists each NDB number once', () => {
-  expect(findDuplicates(commonFoods.map(([ndbNumber]) => ndbNumber))).toEqual([]);
+  expect(findDuplicates(commonNdbNumbers)).toEqual([]);
 });
 
 it('gives each name and synonym to one food', () => {

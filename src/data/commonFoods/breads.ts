@@ -34,4 +34,17 @@ export const BREADS: CommonFoodRow[] = [
   ['18293', 'Pancake', { medium: 38, large: 77 }],
   ['18367', 'Waffle', { waffle: 75 }],
   ['18269', 'French toast', { slice: 65 }, ['eggy bread']],
+  ['28286', 'Paratha', { piece: 79 }],
+  [{ flour: 27 }, 'Crumpet', { crumpet: 55 }],
+  [{ flour: 38, butter: 10, sugar: 7, milk: 20 }, 'Scone', { scone: 70 }],
+  [{ flour: 9, egg: 12, milk: 15, oil: 2.5 }, 'Yorkshire pudding', { piece: 30 }],
+  [{ wholeWheatFlour: 40, potato: 55, ghee: 9 }, 'Aloo paratha', { piece: 120 }],
+  [{ wholeWheatFlour: 18, oil: 5 }, 'Puri', { piece: 30 }, ['poori']],
+  [{ rawRice: 12, rawBlackGram: 4 }, 'Idli', { piece: 40 }, ['idly']],
+  [{ rawRice: 26, rawBlackGram: 9, oil: 4 }, 'Dosa', { piece: 80 }],
+  [
+    { rawRice: 33, rawBlackGram: 11, potato: 80, onion: 20, oil: 14 },
+    'Masala dosa',
+    { piece: 200 },
+  ],
 ];

@@ -18,4 +18,6 @@ export const CHEESES: CommonFoodRow[] = [
   ['01159', 'Goat cheese', { serving: 28 }],
   ['01017', 'Cream cheese', { tbsp: 14.5 }, ['soft cheese']],
   ['01012', 'Cottage cheese', { serving: 113, cup: 225 }],
+  [{ freshCheese: 100 }, 'Paneer', { serving: 100, piece: 15 }],
+  [{ freshCheese: 80 }, 'Halloumi', { serving: 80, slice: 25 }],
 ];

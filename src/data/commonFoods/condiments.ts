@@ -20,4 +20,8 @@ export const CONDIMENTS: CommonFoodRow[] = [
   ['43015', 'Caesar dressing', { tbsp: 14.7 }],
   ['02069', 'Balsamic vinegar', { tbsp: 16 }],
   ['02047', 'Salt', { tsp: 6 }],
+  ['43406', 'Yeast extract', { tsp: 6 }, ['marmite', 'vegemite']],
+  [{ avocado: 50, tomato: 6, onion: 4 }, 'Guacamole', { serving: 60, tbsp: 15 }, ['guac']],
+  ['02030', 'Black pepper', { pinch: 0.1, tsp: 2.3 }],
+  [{ coconut: 18, chickpeas: 4, oil: 1.5 }, 'Coconut chutney', { serving: 40, tbsp: 16 }],
 ];

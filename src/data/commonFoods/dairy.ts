@@ -12,7 +12,7 @@ export const DAIRY: CommonFoodRow[] = [
     '01116',
     'Plain yogurt',
     { pot: 170, cup: 245 },
-    ['yogurt', 'yoghurt', 'natural yoghurt', 'plain yoghurt'],
+    ['yogurt', 'yoghurt', 'natural yoghurt', 'plain yoghurt', 'curd', 'dahi'],
   ],
   ['01293', 'Greek yogurt', { pot: 170, cup: 245 }, ['greek yoghurt', 'plain greek yogurt']],
   ['01256', 'Nonfat Greek yogurt', { pot: 170, cup: 245 }, ['fat free greek yoghurt']],
@@ -27,4 +27,6 @@ export const DAIRY: CommonFoodRow[] = [
   ['01056', 'Sour cream', { tbsp: 12 }, ['soured cream']],
   ['01067', 'Coffee creamer', { tbsp: 15 }, ['creamer']],
   ['14058', 'Whey protein powder', { scoop: 30 }, ['protein powder', 'whey', 'whey protein']],
+  [{ oats: 24, oil: 3.5 }, 'Oat milk', { cup: 240 }, ['oatmilk', 'oat drink']],
+  [{ yogurt: 75, cucumber: 25 }, 'Raita', { serving: 100, cup: 240, bowl: 150 }],
 ];

@@ -1,7 +1,12 @@
 import type { CommonFoodRow } from './commonFoodRow';
 
 export const DRINKS: CommonFoodRow[] = [
-  ['14209', 'Coffee', { cup: 237 }, ['black coffee', 'americano', 'filter coffee']],
+  [
+    '14209',
+    'Coffee',
+    { cup: 237 },
+    ['black coffee', 'americano', 'filter coffee', 'iced coffee', 'cold brew'],
+  ],
   ['14210', 'Espresso', { shot: 30 }],
   ['14201', 'Decaf coffee', { cup: 237 }, ['decaf']],
   ['14355', 'Tea', { cup: 237 }, ['black tea']],
@@ -35,14 +40,60 @@ export const DRINKS: CommonFoodRow[] = [
   ['09530', 'Fruit smoothie', { glass: 240 }, ['smoothie']],
   ['14044', 'Protein shake', { bottle: 295 }],
   ['12119', 'Coconut water', { cup: 240 }],
-  ['14003', 'Beer', { can: 356, bottle: 356 }, ['lager', 'ale']],
+  ['14003', 'Beer', { can: 356, bottle: 356 }, ['lager', 'ale', 'ipa', 'stout', 'guinness']],
   ['14006', 'Light beer', { can: 354, bottle: 354 }],
   ['14096', 'Red wine', { glass: 147, bottle: 745 }, ['wine']],
-  ['14106', 'White wine', { glass: 147, bottle: 745 }],
+  ['14106', 'White wine', { glass: 147, bottle: 745 }, ['prosecco', 'champagne']],
   [
     '14037',
     'Spirits (gin, rum, vodka, whiskey)',
     { shot: 42 },
     ['vodka', 'gin', 'rum', 'whiskey', 'whisky', 'tequila'],
   ],
+  ['14155', 'Tonic water', { glass: 244 }, ['tonic']],
+  [
+    { reducedFatMilk: 300, espresso: 60 },
+    'Latte',
+    { cup: 360, medium: 360, small: 240, large: 480 },
+    ['caffe latte', 'cafe latte', 'iced latte'],
+  ],
+  [
+    { reducedFatMilk: 180, espresso: 60 },
+    'Cappuccino',
+    { cup: 240, medium: 240, small: 180, large: 360 },
+  ],
+  [{ milk: 160, espresso: 60 }, 'Flat white', { cup: 220 }],
+  [
+    { milk: 90, sugar: 10 },
+    'Masala chai',
+    { cup: 180 },
+    ['chai', 'masala tea', 'milk tea', 'chai tea'],
+  ],
+  [{ yogurt: 180, sugar: 20 }, 'Sweet lassi', { glass: 250 }, ['lassi']],
+  [
+    { appleJuice: 130, spirits: 40 },
+    'Cider, alcoholic',
+    { can: 355, bottle: 500, cup: 240 },
+    ['cider', 'hard cider'],
+  ],
+  [{ spirits: 42, tonic: 158 }, 'Gin and tonic', { glass: 200 }, ['g&t', 'vodka tonic']],
+  ['14153', 'Dr Pepper', { can: 368, bottle: 520 }],
+  [
+    { oats: 30, oil: 4.5, espresso: 60 },
+    'Oat milk latte',
+    { cup: 360, medium: 360, small: 240, large: 480 },
+    ['oat latte'],
+  ],
+  [
+    { reducedFatMilk: 270, espresso: 60, sugar: 20, cocoa: 6 },
+    'Mocha',
+    { cup: 360, medium: 360, small: 240, large: 480 },
+  ],
+  [
+    { milk: 170, espresso: 30, sugar: 42 },
+    'Coffee frapp\u00e9',
+    { cup: 400 },
+    ['frappuccino', 'frappe'],
+  ],
+  [{ spirits: 65, sugar: 14 }, 'Margarita', { glass: 120 }],
 ];

@@ -30,4 +30,33 @@ export const GRAINS: CommonFoodRow[] = [
   ['08013', 'Cheerios', { cup: 28, bowl: 40 }],
   ['08037', 'Granola', { serving: 50, bowl: 60 }],
   ['43218', 'Muesli', { serving: 55, bowl: 60 }],
+  ['42237', 'Weetabix', { serving: 35, biscuit: 17.5, bowl: 35 }],
+  ['08065', 'Rice Krispies', { cup: 26, bowl: 40 }],
+  ['08067', 'Special K', { cup: 31, bowl: 40 }],
+  ['08029', 'Bran flakes', { cup: 40, bowl: 40 }],
+  [
+    { rice: 220, chicken: 80, yogurt: 25, onion: 30, ghee: 18 },
+    'Chicken biryani',
+    { plate: 350, cup: 180, bowl: 250 },
+    ['biryani'],
+  ],
+  [
+    { rice: 220, mixedVegetables: 68, ghee: 12 },
+    'Vegetable pulao',
+    { plate: 300, cup: 170, bowl: 220 },
+    ['pulao', 'veg pulao', 'veg biryani', 'pilau rice'],
+  ],
+  [{ rawRice: 40, rawPigeonPeas: 25, ghee: 7 }, 'Khichdi', { bowl: 250, cup: 220, plate: 350 }],
+  [
+    { rawRice: 50, potato: 25, onion: 25, peanuts: 8, oil: 8 },
+    'Poha',
+    { bowl: 180, cup: 150, plate: 220 },
+  ],
+  [
+    { semolina: 48, onion: 20, mixedVegetables: 20, oil: 9 },
+    'Upma',
+    { bowl: 200, cup: 200, plate: 250 },
+  ],
+  [{ rawRice: 75, butter: 14, parmesan: 18, onion: 25 }, 'Risotto', { plate: 320, cup: 220 }],
+  [{ rice: 130, yogurt: 115, oil: 4 }, 'Curd rice', { bowl: 250, cup: 230 }],
 ];

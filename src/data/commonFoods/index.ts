@@ -1,6 +1,7 @@
 import { BREADS } from './breads';
 import { CHEESES } from './cheeses';
 import { CONDIMENTS } from './condiments';
+import { CURRIES } from './curries';
 import { DAIRY } from './dairy';
 import { DISHES } from './dishes';
 import { DRINKS } from './drinks';
@@ -11,14 +12,15 @@ import { GRAINS } from './grains';
 import { LEGUMES } from './legumes';
 import { MEATS } from './meats';
 import { NUTS } from './nuts';
+import { SANDWICHES } from './sandwiches';
 import { SNACKS } from './snacks';
 import { SOUPS } from './soups';
 import { SWEETS } from './sweets';
 import { VEGETABLES } from './vegetables';
 
 /**
- * Model-labelled names, synonyms and portions of everyday foods. Their nutrient values come from
- * the USDA table. Among equally good search results, the earlier food ranks first.
+ * Model-labelled names, synonyms, portions and recipes of everyday foods. Their nutrient values
+ * come from the USDA table. Among equally good search results, the earlier food ranks first.
  */
 export const COMMON_FOODS_BY_CATEGORY = {
   meat: MEATS,
@@ -26,16 +28,18 @@ export const COMMON_FOODS_BY_CATEGORY = {
   egg: EGGS,
   bread: BREADS,
   grain: GRAINS,
-  drink: DRINKS,
   dairy: DAIRY,
+  drink: DRINKS,
   cheese: CHEESES,
+  vegetable: VEGETABLES,
   dish: DISHES,
+  sandwich: SANDWICHES,
   soup: SOUPS,
   fish: FISH,
-  vegetable: VEGETABLES,
   legume: LEGUMES,
   nut: NUTS,
   snack: SNACKS,
   sweet: SWEETS,
   condiment: CONDIMENTS,
+  curry: CURRIES,
 };

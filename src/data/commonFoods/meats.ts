@@ -42,4 +42,6 @@ export const MEATS: CommonFoodRow[] = [
   ['07057', 'Pepperoni', { serving: 28, slice: 2 }],
   ['07972', 'Meatballs', { serving: 112, piece: 19 }],
   ['17024', 'Lamb chop', { chop: 64 }, ['lamb']],
+  ['07005', 'Black pudding', { slice: 25 }],
+  [{ chicken: 135, yogurt: 25, oil: 5 }, 'Tandoori chicken', { serving: 160, piece: 80 }],
 ];

@@ -55,4 +55,8 @@ export const VEGETABLES: CommonFoodRow[] = [
   ['11423', 'Pumpkin', { cup: 245 }],
   ['11429', 'Radish', { medium: 4.5 }],
   ['11937', 'Pickle', { spear: 35 }, ['gherkin', 'dill pickle']],
+  ['11584', 'Mixed vegetables', { cup: 182 }, ['vegetables', 'veg', 'veggies', 'mixed veg']],
+  [{ potato: 180, oil: 8 }, 'Roast potatoes', { serving: 150, piece: 50 }, ['roasted potatoes']],
+  ['11399', 'Tater tots', { serving: 86, piece: 9 }],
+  ['21130', 'Onion rings', { serving: 85, piece: 14 }],
 ];

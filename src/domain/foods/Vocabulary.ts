@@ -1,4 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import { sumBy } from '../../utils/math';
 import { listInflections } from './inflections';
 import { splitWords } from './splitWords';
 
@@ -6,11 +7,14 @@ import { splitWords } from './splitWords';
 export type WordMatches = Map<string, number>;
 
 export const EXACT_COST = 0;
-export const COST_PER_EDIT = 1;
+export const LIKELY_TYPO_COST = 1;
+/** Two edits, or one in a short word, can also be another food: "peda" is not "pea". */
+const POSSIBLE_TYPO_COST = 2;
 const PREFIX_COST = 3;
 
 const MAX_QUERY_LENGTH = 140;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_LIKELY_TYPO = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 
 /** The distinct words of all food names. */
@@ -48,11 +52,12 @@ export class Vocabulary {
       ([word, distance]) => ({ word, editCount: isAnagram(word, typedWord) ? 1 : distance }),
     );
     const minEditCount = Math.min(maxEditCount, ...candidates.map(({ editCount }) => editCount));
+    const isLikelyTypo = minEditCount === 1 && typedWord.length >= MIN_LENGTH_FOR_LIKELY_TYPO;
     return new Map(
       candidates
         .filter(({ editCount }) => editCount === minEditCount)
         .flatMap(({ word }) => listInflections(word))
-        .map(word => [word, minEditCount * COST_PER_EDIT]),
+        .map(word => [word, isLikelyTypo ? LIKELY_TYPO_COST : POSSIBLE_TYPO_COST]),
     );
   }
 
@@ -62,6 +67,14 @@ export class Vocabulary {
     this.treesByInitial.set(initial, tree);
     return tree;
   }
+}
+
+/** Returns the total cost of the words of `query` that were read as typos. */
+export function calculateTypoCost(query: WordMatches[]): number {
+  return sumBy(query, wordMatches => {
+    const [lowestCost = EXACT_COST] = wordMatches.values();
+    return lowestCost === PREFIX_COST ? EXACT_COST : lowestCost;
+  });
 }
 
 function isAnagram(first: string, second: string): boolean {

@@ -2,7 +2,7 @@ import type { Food } from './food';
 import { hasPreparationWord, identifyFood } from './identifyFood';
 import { type FoodIndex, loadFoodIndex } from './loadFoodIndex';
 import { isExactMatch } from './matchName';
-import type { WordMatches } from './Vocabulary';
+import { calculateTypoCost, EXACT_COST, LIKELY_TYPO_COST, type WordMatches } from './Vocabulary';
 
 const MAX_RESULT_COUNT = 25;
 
@@ -16,25 +16,50 @@ export async function findFoods(text: string): Promise<Food[]> {
   return rankedFoods.slice(0, MAX_RESULT_COUNT);
 }
 
-/** Whether some food has all the words of `text`. */
+/**
+ * Whether some food has all the words of `text`. Only a common food may need a typo corrected,
+ * because most unknown words are one edit from some word of the USDA table.
+ */
 export function hasMatchingFood(index: FoodIndex, text: string): boolean {
-  return listMatchingFoods(index, index.vocabulary.buildQuery(text)).length > 0;
+  const query = index.vocabulary.buildQuery(text);
+  const typoCost = calculateTypoCost(query);
+  return (
+    (typoCost <= LIKELY_TYPO_COST && index.commonNames.findMatches(query).length > 0) ||
+    (typoCost === EXACT_COST && index.usdaDescriptions.findMatches(query).length > 0)
+  );
 }
 
-/** Drops unknown words, then leading words, because an English food name ends in its noun. */
 function listClosestFoods(index: FoodIndex, query: WordMatches[]): Food[] {
-  const knownWords = query.filter(wordMatches => wordMatches.size > 0);
-  const foods = listMatchingFoods(index, knownWords);
-  return foods.length === 0 && knownWords.length > 1
-    ? listClosestFoods(index, knownWords.slice(1))
-    : foods;
+  const foods = listMatchingFoods(index, query, calculateTypoCost(query) > LIKELY_TYPO_COST);
+  if (foods.length > 0) {
+    return foods;
+  }
+  const knownWords = query.filter(
+    wordMatches => wordMatches.size > 0 && calculateTypoCost([wordMatches]) <= LIKELY_TYPO_COST,
+  );
+  return listSimilarFoods(index, knownWords);
 }
 
-/** Exact names come first, so that "cranberries" ranks the fruit above the common juice. */
-function listMatchingFoods(index: FoodIndex, query: WordMatches[]): Food[] {
+/** Drops leading words, because an English food name ends in its noun. */
+function listSimilarFoods(index: FoodIndex, query: WordMatches[]): Food[] {
+  const foods = listMatchingFoods(index, query, true);
+  return foods.length === 0 && query.length > 1 ? listSimilarFoods(index, query.slice(1)) : foods;
+}
+
+/**
+ * Exact names come first, so that "cranberries" ranks the fruit above the common juice. An
+ * approximate query must cover a whole USDA description, because a part of one is rarely related.
+ */
+function listMatchingFoods(index: FoodIndex, query: WordMatches[], isApproximate: boolean): Food[] {
   const commonMatches = index.commonNames.findMatches(query);
   const usdaMatches =
     commonMatches.length < MAX_RESULT_COUNT ? index.usdaDescriptions.findMatches(query) : [];
-  const matches = [...commonMatches, ...usdaMatches];
-  return [...new Set([...matches.filter(isExactMatch), ...matches].map(match => match.name.food))];
+  const matches = [
+    ...commonMatches,
+    ...usdaMatches.filter(match => !isApproximate || match.qualifierCount === 0),
+  ];
+  // "Chick" is the start of the whole name "chicken", but only one word of "chick peas".
+  const wholeNameMatches = commonMatches.filter(match => match.unmatchedWordCount === 0);
+  const rankedMatches = [...matches.filter(isExactMatch), ...wholeNameMatches, ...matches];
+  return [...new Set(rankedMatches.map(match => match.name.food))];
 }

@@ -3,9 +3,11 @@ import type { COMMON_FOODS_BY_CATEGORY } from '../../data/commonFoods';
 export type FoodCategory = keyof typeof COMMON_FOODS_BY_CATEGORY;
 
 export interface Food {
-  /** The USDA NDB number. */
+  /** The USDA NDB number, or `recipe:<name>`. */
   id: string;
   name: string;
+  /** Whether the nutrients are calculated from typical amounts of USDA ingredients. */
+  isRecipe: boolean;
   per100g: { kcal: number; proteinG: number; carbsG: number; fatG: number };
   /** Grams of one household unit, such as `slice`. The first unit is the natural portion. */
   gramsByUnit: Record<string, number>;

@@ -7,7 +7,7 @@ export const GRAMS_BY_MASS_UNIT: Record<string, number> = {
   lb: 453.592,
 };
 
-/** US customary measures, which USDA's portions use. */
+/** Spoons, cups and pints are US customary measures, which USDA's portions use. */
 export const ML_BY_VOLUME_UNIT: Record<string, number> = {
   ml: 1,
   cl: 10,
@@ -20,10 +20,12 @@ export const ML_BY_VOLUME_UNIT: Record<string, number> = {
   glass: 236.588,
   mug: 236.588,
   pint: 473.176,
+  splash: 30,
+  katori: 150,
 };
 
 /** Units whose weight depends on the food. */
-const HOUSEHOLD_UNITS = `bag bar bottle bowl can clove ear fillet handful large link medium pack
+const HOUSEHOLD_UNITS = `bar bottle bowl can clove ear fillet handful large link medium pack
   pat piece pinch plate pot rasher scoop serving shot slice small spear spoon square stalk stick
   strip`.split(/\s+/);
 
@@ -50,6 +52,7 @@ const UNITS_BY_SPELLING = new Map([
     tablespoon: 'tbsp',
     tbs: 'tbsp',
     floz: 'fl oz',
+    bag: 'pack',
     packet: 'pack',
     pc: 'piece',
     portion: 'serving',

@@ -1,11 +1,10 @@
 import type { Food } from './food';
 import type { FoodIndex } from './loadFoodIndex';
 import { isExactMatch } from './matchName';
-import { COST_PER_EDIT } from './Vocabulary';
+import { LIKELY_TYPO_COST } from './Vocabulary';
 
-/** Ways of cooking that add no fat. Grilled cheese is a sandwich. */
-const PREPARATION_WORD =
-  /\b(baked|boiled|cooked|grilled(?! cheese)|plain|poached|roast(ed)?|steamed)\b/i;
+/** Cooking methods that add no fat. */
+const PREPARATION_WORD = /\b(baked|boiled|cooked|grilled|plain|poached|roast(ed)?|steamed)\b/i;
 
 /**
  * Returns the food that `text` names. It is stricter than `findFoods`, because a food in a typed
@@ -19,11 +18,11 @@ export function identifyFood(index: FoodIndex, text: string): Food | undefined {
   );
 }
 
-/** Returns the common food whose whole name or synonym is `text`, with one typo at most. */
+/** Returns the common food whose whole name or synonym is `text`, with one likely typo at most. */
 export function identifyCommonFood(index: FoodIndex, text: string): Food | undefined {
   const matches = index.commonNames.findMatches(index.vocabulary.buildQuery(text));
-  return matches.find(match => match.unmatchedWordCount === 0 && match.cost <= COST_PER_EDIT)?.name
-    .food;
+  return matches.find(match => match.unmatchedWordCount === 0 && match.cost <= LIKELY_TYPO_COST)
+    ?.name.food;
 }
 
 export function hasPreparationWord(text: string): boolean {

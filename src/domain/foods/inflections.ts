@@ -14,5 +14,5 @@ export function listInflections(word: string): string[] {
   const singulars = SINGULAR_RULES.map(([ending, replacement]) =>
     word.replace(ending, replacement),
   );
-  return [...new Set([word, ...singulars, pluralizeWord(word)])];
+  return [...new Set([word, ...singulars, ...singulars.map(pluralizeWord)])];
 }

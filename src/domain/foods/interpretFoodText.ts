@@ -12,7 +12,14 @@ export type FoodTextResult =
   /** "450" or "450 kcal". The caller checks the range. */
   | { kind: 'kcal'; kcal: number }
   /** "chicken" or "150g chicken". `createFoodItem(food, amount)` gives the item of a result. */
-  | { kind: 'search'; query: string; amount: FoodAmount | null; foods: Food[] }
+  | {
+      kind: 'search';
+      query: string;
+      amount: FoodAmount | null;
+      foods: Food[];
+      /** Whether `foods` only resemble the query, as apple pie does "pork pie". */
+      isApproximate: boolean;
+    }
   /** "2 eggs, 150 g rice" or "pizza 600 kcal". */
   | { kind: 'list'; items: CandidateItem[] };
 
@@ -35,7 +42,13 @@ export async function interpretFoodText(text: string): Promise<FoodTextResult> {
     return { kind: 'list', items: parts.map(part => resolvePart(index, part)) };
   }
   const query = names.join(' ');
-  return { kind: 'search', query, amount: firstPart.amount, foods: await findFoods(query) };
+  return {
+    kind: 'search',
+    query,
+    amount: firstPart.amount,
+    foods: await findFoods(query),
+    isApproximate: !hasMatchingFood(index, query) && !identifyFood(index, query),
+  };
 }
 
 /** Tells "eggs and toast" from one food with a separator in it, such as "chicken, roasted". */

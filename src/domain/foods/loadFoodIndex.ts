@@ -1,5 +1,6 @@
 import { COMMON_FOODS_BY_CATEGORY } from '../../data/commonFoods';
 import type { FoodTableRow } from '../../data/foodTableRow';
+import { createCommonFood } from './createCommonFood';
 import type { Food } from './food';
 import { NameIndex } from './NameIndex';
 import { Vocabulary } from './Vocabulary';
@@ -36,7 +37,8 @@ async function buildFoodIndex(): Promise<FoodIndex> {
       await yieldToEventLoop();
     }
     const [id, name, kcal, proteinG, carbsG, fatG, gramsByUnit] = row;
-    const food = { id, name, per100g: { kcal, proteinG, carbsG, fatG }, gramsByUnit };
+    const per100g = { kcal, proteinG, carbsG, fatG };
+    const food = { id, name, isRecipe: false, per100g, gramsByUnit };
     foodsById.set(id, food);
     usdaDescriptions.addName(name, food);
   }
@@ -45,18 +47,13 @@ async function buildFoodIndex(): Promise<FoodIndex> {
   return { vocabulary, usdaDescriptions, commonNames: indexCommonFoods(foodsById, vocabulary) };
 }
 
-/** Also gives each common food in `foodsById` its everyday name and portions. */
+/** Updates the common foods in `foodsById`, so that both indexes return the same object. */
 function indexCommonFoods(foodsById: Map<string, Food>, vocabulary: Vocabulary): NameIndex {
   const commonNames = new NameIndex(vocabulary);
-  const rows = Object.values(COMMON_FOODS_BY_CATEGORY).flat();
-  for (const [ndbNumber, name, gramsByUnit, synonyms = []] of rows) {
-    const food = foodsById.get(ndbNumber);
-    if (!food) {
-      throw new Error(`ndbNumber of ${name} must be in the food table, got ${ndbNumber}`);
-    }
-    const usdaUnits = Object.entries(food.gramsByUnit).filter(([unit]) => !(unit in gramsByUnit));
-    food.name = name;
-    food.gramsByUnit = { ...gramsByUnit, ...Object.fromEntries(usdaUnits) };
+  for (const row of Object.values(COMMON_FOODS_BY_CATEGORY).flat()) {
+    const [, name, , synonyms = []] = row;
+    const commonFood = createCommonFood(row, foodsById);
+    const food = Object.assign(foodsById.get(commonFood.id) ?? {}, commonFood);
     [name, ...synonyms].forEach(text => commonNames.addName(text, food));
   }
   return commonNames;

@@ -8,6 +8,9 @@ const NEUTRAL_WORDS = new Set(
   spices`.split(/\s+/),
 );
 
+/** A description that starts with one of these words matches only a query that has it. */
+const REQUIRED_WORDS = new Set(['babyfood', 'infant']);
+
 export interface IndexedName {
   food: Food;
   words: string[];
@@ -44,6 +47,9 @@ export function matchName(name: IndexedName, query: WordMatches[]): NameMatch | 
     unmatchedWords[position] = null;
     cost += wordCost;
     matchEnd = Math.max(matchEnd, name.clauseEnds[position] ?? 0);
+  }
+  if (REQUIRED_WORDS.has(unmatchedWords[0] ?? '')) {
+    return null;
   }
   return {
     name,

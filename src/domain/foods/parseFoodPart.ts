@@ -19,7 +19,7 @@ const TRAILING_AMOUNT = new RegExp(
 /** What joins an amount to a unit or a name: "2x eggs", "half a cup", "slices of bread". */
 const CONNECTOR = /^(?: ?[x×]| of an?| of| an?)(?= )/i;
 const UNIT_WITHOUT_QUANTITY = /^(\w+) of |^(small|medium|large) /i;
-const NAME_THAT_STARTS_LIKE_AN_AMOUNT = /^(half (and|&) half|7 up|3 musketeers)\b/i;
+const NAME_THAT_STARTS_LIKE_AN_AMOUNT = /^(half (and|&) half|7 up|3 musketeers|\d+ inch)\b/i;
 
 /** One food of a typed list. */
 export interface FoodPart {

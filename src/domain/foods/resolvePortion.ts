@@ -5,8 +5,16 @@ import { pluralizeWord } from './inflections';
 
 /** A greater number without a unit, as in "150 chicken", is more likely grams or kcal. */
 const MAX_COUNT = 40;
-const BULK_UNITS = new Set(['serving', 'handful', 'bowl', ...Object.keys(ML_BY_VOLUME_UNIT)]);
-const UNITS_WITHOUT_PLURAL = /^(small|medium|large|[mcd]?l|tb?sp|(fl )?oz|lb|kg)$/;
+/** A greater number, as in "3 pizza", is more likely slices. */
+const MAX_WHOLE_COUNT = 2;
+const BULK_UNITS = new Set([
+  'serving',
+  'handful',
+  'bowl',
+  'plate',
+  ...Object.keys(ML_BY_VOLUME_UNIT),
+]);
+const UNITS_WITHOUT_PLURAL = /^(small|medium|large|whole|[mcd]?l|tb?sp|(fl )?oz|lb|kg)$/;
 
 export interface Portion {
   /** Null if the amount cannot be converted. */
@@ -17,8 +25,7 @@ export interface Portion {
 
 /** Converts `amount` of `food` to grams, using only weights that are known for that food. */
 export function resolvePortion(food: Food, amount: FoodAmount): Portion {
-  const isCount = amount.unit === null || (amount.unit === 'piece' && !food.gramsByUnit.piece);
-  const unit = isCount ? findCountUnit(food, amount.quantity) : amount.unit;
+  const unit = resolveUnit(food, amount);
   const gramsPerUnit = unit && (food.gramsByUnit[unit] ?? convertVolumeUnit(food, unit));
   if (!gramsPerUnit) {
     return resolveGenericPortion(amount);
@@ -35,6 +42,18 @@ export function resolveGenericPortion(amount: FoodAmount): Portion {
   };
 }
 
+/** Replaces a missing or generic unit with one of the food's own. */
+function resolveUnit(food: Food, { quantity, unit }: FoodAmount): string | undefined {
+  if (unit === null && quantity <= MAX_WHOLE_COUNT && food.gramsByUnit.whole) {
+    return 'whole';
+  }
+  if (unit === null || (unit === 'piece' && !food.gramsByUnit.piece)) {
+    return findCountUnit(food, quantity);
+  }
+  const [naturalUnit] = Object.keys(food.gramsByUnit);
+  return unit === 'serving' && !food.gramsByUnit.serving ? naturalUnit : unit;
+}
+
 /** Finds what a bare number counts: "10 almonds" are pieces, and "2 coffees" are cups. */
 function findCountUnit(food: Food, count: number): string | undefined {
   if (count > MAX_COUNT) {
@@ -46,7 +65,7 @@ function findCountUnit(food: Food, count: number): string | undefined {
     return naturalUnit;
   }
   const pieceUnit = units.find(unit => !BULK_UNITS.has(unit));
-  // "Half a pizza" is not half a slice, and the weight of the whole is unknown.
+  // "Half a cake" is not half a slice, and the weight of the whole is unknown.
   if (pieceUnit === 'slice' && count < 1) {
     return undefined;
   }

@@ -83,6 +83,8 @@ export function AddMealScreen({ navigation, route }: ScreenProps<'AddMeal'>) {
         />
       }
       footer={
+        // Done would discard the typed text.
+        !isSearching &&
         quickMeal.items.length > 0 && (
           <LoggedItemsBar
             items={quickMeal.items}
@@ -93,7 +95,7 @@ export function AddMealScreen({ navigation, route }: ScreenProps<'AddMeal'>) {
       }
     >
       <View style={styles.section}>
-        <FoodSearchField text={text} onChangeText={setText} />
+        <FoodSearchField text={text} onChangeText={setText} onSubmitList={openReview} />
         {quickMeal.hasWriteFailed && <Notice message={t('common.saveFailed')} />}
       </View>
       {/* The key scrolls back to the top when a search starts or ends. */}

@@ -50,7 +50,7 @@ export async function createPendingMeal(
 }
 
 /**
- * Returns what was deleted, which Undo passes to `saveMealWithPhoto`. The photo waits for Undo in
+ * Returns what was deleted, which Undo passes to `saveMealWithPhoto`. The photo is kept only in
  * memory, so no file is left behind if the app stops first.
  */
 export async function deleteMealWithPhoto(

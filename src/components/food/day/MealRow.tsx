@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { calculateMealKcal, type Meal } from '../../../domain/meals';
 import { useFormatTime } from '../../../hooks/useFormatTime';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
-import { formatItemNames, formatPortion, joinDetails } from '../../../i18n/formatMeals';
+import { formatItemNames, formatPortion } from '../../../i18n/formatMeals';
 import { formatNumber } from '../../../i18n/formatNumbers';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { ListRow } from '../../ListRow';
 import { Metric } from '../../Metric';
 import { Pill } from '../../Pill';
@@ -48,7 +49,7 @@ export function MealRow({ meal }: Props) {
       <ListRow
         leading={thumbnail}
         title={formatItemNames(items)}
-        subtitle={joinDetails(time, amount)}
+        subtitle={joinDetails([time, amount])}
         trailing={<Metric value={kcal} unit={t('units.kcal')} variant="subheading" />}
         onPress={() => navigation.navigate('ReviewMeal', { mealId })}
       />
@@ -60,7 +61,7 @@ export function MealRow({ meal }: Props) {
         leading={thumbnail}
         title={t(`food.analysis.${analysisState}.title`)}
         titleColor="achievement"
-        subtitle={joinDetails(time, t(`food.day.nextStep.${analysisState}`))}
+        subtitle={joinDetails([time, t(`food.day.nextStep.${analysisState}`)])}
         onPress={openAnalysis}
       />
     );

@@ -10,7 +10,7 @@ import { FoodTextResults } from '../search/FoodTextResults';
 import { ManualEntryCard } from '../search/ManualEntryCard';
 import { RecentItems } from '../search/RecentItems';
 
-/** Fills the space above the keyboard, so that the field stays put while the results change. */
+/** Fills the space above the keyboard, so that the field does not move when the results change. */
 const MIN_HEIGHT_FRACTION = 0.5;
 
 interface Props {
@@ -26,7 +26,7 @@ export function AddItemSheet({ mealId, onAdd, onClose }: Props) {
 
   return (
     <BottomSheet title={t('food.review.addItem')} onClose={onClose}>
-      <FoodSearchField text={text} onChangeText={setText} />
+      <FoodSearchField text={text} onChangeText={setText} onSubmitList={onAdd} />
       <View style={[styles.options, { minHeight: height * MIN_HEIGHT_FRACTION }]}>
         {text.trim() === '' ? (
           <>

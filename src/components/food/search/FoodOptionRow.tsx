@@ -4,28 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CandidateItem } from '../../../domain/meals';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
-import { formatPortion, joinDetails } from '../../../i18n/formatMeals';
+import { formatPortionWithGrams } from '../../../i18n/formatMeals';
 import { formatKcal } from '../../../i18n/formatNumbers';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { AppPressable } from '../../AppPressable';
 import { AppText } from '../../AppText';
 
 interface Props {
   item: CandidateItem;
-  /** Marks the user's own food among search results. */
-  isRecent?: boolean;
+  /** Follows the portion and the calories. */
+  note?: string | null;
   isAdded?: boolean;
   onPress: () => void;
   onToggle: () => unknown;
 }
 
-export function FoodOptionRow({
-  item,
-  isRecent = false,
-  isAdded = false,
-  onPress,
-  onToggle,
-}: Props) {
+export function FoodOptionRow({ item, note = null, isAdded = false, onPress, onToggle }: Props) {
   const { t } = useTranslation();
   const { runAction } = useExclusiveAction(onToggle);
   const kcal = item.kcal === null ? t('food.search.needsKcal') : formatKcal(item.kcal);
@@ -37,11 +32,7 @@ export function FoodOptionRow({
           {item.name}
         </AppText>
         <AppText variant="caption" color="textTertiary">
-          {joinDetails(
-            formatPortion(item),
-            kcal,
-            isRecent ? t('food.search.loggedBefore') : undefined,
-          )}
+          {joinDetails([formatPortionWithGrams(item), kcal, note])}
         </AppText>
       </AppPressable>
       <AppPressable

@@ -3,8 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { interpretFoodText } from '../../../domain/foods/interpretFoodText';
 import { loadFoodIndex } from '../../../domain/foods/loadFoodIndex';
 import { MAX_FOOD_TEXT_LENGTH } from '../../../domain/foods/parseFoodList';
+import type { CandidateItem } from '../../../domain/meals';
 import { colors, radius, spacing } from '../../../theme';
 import { IconButton } from '../../IconButton';
 import { InlineTextInput } from '../InlineTextInput';
@@ -12,14 +14,23 @@ import { InlineTextInput } from '../InlineTextInput';
 interface Props {
   text: string;
   onChangeText: (text: string) => void;
+  /** Called by the return key when `text` is a list. */
+  onSubmitList: (items: CandidateItem[]) => void;
 }
 
-export function FoodSearchField({ text, onChangeText }: Props) {
+export function FoodSearchField({ text, onChangeText, onSubmitList }: Props) {
   const { t } = useTranslation();
 
   useEffect(() => {
     loadFoodIndex();
   }, []);
+
+  async function submitText() {
+    const result = await interpretFoodText(text);
+    if (result.kind === 'list') {
+      onSubmitList(result.items);
+    }
+  }
 
   return (
     <View style={styles.field}>
@@ -34,6 +45,7 @@ export function FoodSearchField({ text, onChangeText }: Props) {
         maxLength={MAX_FOOD_TEXT_LENGTH}
         value={text}
         onChangeText={onChangeText}
+        onSubmitEditing={submitText}
       />
       {text !== '' && (
         <IconButton

@@ -53,11 +53,11 @@ export function FoodTextResults({ mealId, text, onAdd, onReview, onLog }: Props)
   const options = [
     ...recentMatches
       .slice(0, MAX_RECENT_MATCH_COUNT)
-      .map(item => ({ key: item.name, item, isRecent: true })),
+      .map(item => ({ key: item.name, item, note: t('food.search.loggedBefore') })),
     ...result.foods.map(food => ({
       key: food.id,
       item: createFoodItem(food, result.amount),
-      isRecent: false,
+      note: food.isRecipe ? t('food.search.estimate') : null,
     })),
   ];
   if (options.length === 0) {
@@ -73,21 +73,26 @@ export function FoodTextResults({ mealId, text, onAdd, onReview, onLog }: Props)
       </Card>
     );
   }
+  const isApproximate = result.isApproximate && recentMatches.length === 0;
   return (
     <>
-      <SectionHeader title={t('food.search.results')} detail={t('food.search.source')} />
+      {isApproximate && <ManualEntryCard missingName={result.query} onPress={enterManually} />}
+      <SectionHeader
+        title={t(isApproximate ? 'food.search.similar' : 'food.search.results')}
+        detail={t('food.search.source')}
+      />
       <ListCard>
-        {options.map(({ key, item, isRecent }) => (
+        {options.map(({ key, item, note }) => (
           <FoodOptionRow
             key={key}
             item={item}
-            isRecent={isRecent}
+            note={note}
             onPress={() => onReview([item])}
             onToggle={() => (isValidItem(item) ? onAdd(item) : onReview([item]))}
           />
         ))}
       </ListCard>
-      <ManualEntryCard onPress={enterManually} />
+      {!isApproximate && <ManualEntryCard onPress={enterManually} />}
     </>
   );
 }

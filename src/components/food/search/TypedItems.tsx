@@ -6,7 +6,7 @@ import {
   isValidItem,
   type MealItem,
 } from '../../../domain/meals';
-import { formatPortion } from '../../../i18n/formatMeals';
+import { formatPortionWithGrams } from '../../../i18n/formatMeals';
 import { formatKcal, formatNumber } from '../../../i18n/formatNumbers';
 import { spacing } from '../../../theme';
 import { Button } from '../../Button';
@@ -35,7 +35,7 @@ export function TypedItems({ items, onReview, onLog }: Props) {
             key={index}
             leading={<FoodIcon itemName={item.name} />}
             title={item.name}
-            subtitle={formatPortion(item)}
+            subtitle={formatPortionWithGrams(item) ?? undefined}
             trailing={
               isValidItem(item) ? (
                 <Metric

@@ -15,6 +15,13 @@ it('uses the natural portion by default', async () => {
   });
 });
 
+it('adds up the USDA ingredients of a recipe', async () => {
+  const [latte] = await findFoods('latte');
+
+  // 300 g of milk at 50 kcal per 100 g, and 60 g of espresso at 9.
+  expect(createFoodItem(latte)).toMatchObject({ name: 'Latte', grams: 360, kcal: 155 });
+});
+
 it('uses 100 g for a food without a household portion', async () => {
   const [gouda] = await findFoods('gouda');
 
@@ -31,6 +38,10 @@ it.each([
   [0.5, null, 'avocado', 75, '0.5 medium'],
   [10, null, 'almonds', 12, '10 pieces'],
   [2, null, 'wine', 294, '2 glasses'],
+  [0.5, null, 'pizza', 300, '0.5 whole'],
+  [3, null, 'pizza', 321, '3 slices'],
+  [2, null, 'sugars', 8.4, '2 spoons'],
+  [2, 'serving', 'rice', 316, '2 cups'],
 ])('converts %s %s of %s', async (quantity, unit, query, grams, portionLabel) => {
   const [food] = await findFoods(query);
 
@@ -40,7 +51,7 @@ it.each([
 it.each([
   [1, 'slice', 'rice'],
   [1, 'cup', 'bagel'],
-  [0.5, null, 'pizza'],
+  [0.5, null, 'cheesecake'],
   [150, null, 'chicken'],
 ])('leaves %s %s of %s to complete', async (quantity, unit, query) => {
   const [food] = await findFoods(query);

@@ -43,7 +43,9 @@ it('ranks an accepted description first for at least 90% of the labelled queries
 
 it.each([
   ['a prefix', 'avoc', 'Avocado'],
+  ['a prefix that is a word of a longer name', 'chick', 'Chicken breast'],
   ['a plural', 'tomatoes', 'Tomato'],
+  ['a misspelt plural', 'raspberrys', 'Raspberries'],
   ['a singular', 'cherry', 'Cherries'],
   ['a missing letter', 'chiken', 'Chicken breast'],
   ['swapped letters', 'braed', 'White bread'],
@@ -62,6 +64,12 @@ it.each([
 
 it.each(['', '  ', '?!', 'zzzzqq'])('finds nothing for "%s"', async query => {
   expect(await findFoods(query)).toEqual([]);
+});
+
+it('omits baby food unless the query names it', async () => {
+  const foods = await findFoods('chicken stew');
+
+  expect(foods.filter(food => food.name.startsWith('Babyfood'))).toEqual([]);
 });
 
 it('returns 25 foods at most', async () => {

@@ -15,6 +15,7 @@ it('finds nothing for empty text', async () => {
     query: '',
     amount: null,
     foods: [],
+    isApproximate: true,
   });
 });
 
@@ -32,11 +33,28 @@ it.each([
   ['2 eggs, fried', 'Fried egg'],
   ['mac and cheese', 'Macaroni and cheese'],
   ['half and half', 'Half and half'],
+  ['latte with oat milk', 'Oat milk latte'],
+  ['fish & chips', 'Fish and chips'],
+  ['peanut butter and jelly sandwich', 'Peanut butter and jelly sandwich'],
 ])('searches for "%s" as one food', async (text, expectedName) => {
   const { foods } = await interpretFoodText(text);
 
   expect(foods[0].name).toBe(expectedName);
 });
+
+it.each(['pork pie', 'waitrose hummus', 'peda'])(
+  'marks the results for "%s" as approximate',
+  async text => {
+    expect(await interpretFoodText(text)).toMatchObject({ isApproximate: true });
+  },
+);
+
+it.each(['chiken br', 'gouda', 'poached salmon'])(
+  'does not mark the results for "%s" as approximate',
+  async text => {
+    expect(await interpretFoodText(text)).toMatchObject({ isApproximate: false });
+  },
+);
 
 it('resolves a list with amounts to meal items', async () => {
   const { items } = await interpretFoodText('2 eggs, 150 g rice');
@@ -54,12 +72,12 @@ it('gives a listed food without an amount its natural portion', async () => {
 });
 
 it('keeps an unmatched part as an item to complete', async () => {
-  const { items } = await interpretFoodText('2 eggs, 80 g halloumi');
+  const { items } = await interpretFoodText('2 eggs, 80 g haggis');
 
-  expect(items[1]).toMatchObject({ name: 'Halloumi', grams: 80, kcal: null });
+  expect(items[1]).toMatchObject({ name: 'Haggis', grams: 80, kcal: null });
 });
 
-it.each(['curry', 'sandwich', 'grilled cheese', 'oat milk'])(
+it.each(['goat curry', 'sandwich', 'pork pie', 'hemp milk', 'peda'])(
   'does not guess a similar food for "%s" in a list',
   async name => {
     const { items } = await interpretFoodText(`1 apple, ${name}`);

@@ -35,6 +35,7 @@ it.each([
   'half and half',
   '2% milk',
   '7up',
+  '6 inch sub',
   'cream of wheat',
   '1/0 avocado',
   '0 eggs',
@@ -46,12 +47,36 @@ it.each([
   'eggs, toast',
   'eggs and toast',
   'eggs, and toast,',
+  'eggs on toast',
   'eggs + toast',
   'eggs; toast',
   'eggs\ntoast',
   '2 eggs,3 toast',
+  '2 eggs 3 toast',
+  '100 g eggs 2 slices toast',
 ])('splits %j into two foods', text => {
   expect(parseFoodList(text).map(part => part.name)).toEqual(['eggs', 'toast']);
+});
+
+it('splits two foods that start the name of a third', () => {
+  expect(parseFoodList('ham and cheese').map(part => part.name)).toEqual(['ham', 'cheese']);
+});
+
+it.each([
+  ['coffee with milk', { quantity: 30, unit: 'ml' }],
+  ['tea with 2 sugars and oat milk', { quantity: 30, unit: 'ml' }],
+  ['coffee with 200 ml milk', { quantity: 200, unit: 'ml' }],
+  ['coffee, cereal with milk', null],
+])('reads the amount of milk in "%s"', (text, amount) => {
+  expect(parseFoodList(text).at(-1).amount).toEqual(amount);
+});
+
+it.each([
+  ['steak and chips', 'fries'],
+  ['sandwich and chips', 'chips'],
+  ['salt and pepper', 'black pepper'],
+])('reads the last food of "%s" as %s', (text, name) => {
+  expect(parseFoodList(text).at(-1).name).toBe(name);
 });
 
 it.each(['pizza 600 kcal', '600 calories of pizza', 'pizza (600cal)', 'pizza, 600 kcal'])(

@@ -36,7 +36,7 @@ it('logs a search result with the typed amount', async () => {
   expect(await listStoredItems(dependencies)).toMatchObject([{ grams: 200, kcal: 178 }]);
 });
 
-it('finds a food that only the user has logged', async () => {
+it('lists a logged food with its last portion among the results', async () => {
   await openAddMeal('latte');
 
   expect(await screen.findByText('200 g · 135 kcal · logged before')).toBeOnTheScreen();
@@ -71,6 +71,30 @@ it('leaves the unmatched part of a list to complete in Review', async () => {
   await pressButton('Review');
 
   expect(await screen.findByLabelText('Calories of Zzqx')).toHaveDisplayValue('');
+});
+
+it('opens Review when the return key is pressed on a list', async () => {
+  await openAddMeal('2 eggs, 150 g rice');
+
+  await runAndSettle(() => fireEvent(screen.getByLabelText('Search foods'), 'submitEditing'));
+
+  expect(await screen.findByLabelText('Calories of Egg')).toHaveDisplayValue('143');
+});
+
+it('says when the results only resemble the query', async () => {
+  await openAddMeal('pork pie');
+
+  expect(await screen.findByText('No match for “pork pie”')).toBeOnTheScreen();
+});
+
+it('hides Done while typed text is not logged', async () => {
+  await openAddMeal();
+  await pressButton('Add Latte');
+  await screen.findByRole('button', { name: 'Done' });
+
+  await enterText('Search foods', '450');
+
+  expect(screen.queryByRole('button', { name: 'Done' })).not.toBeOnTheScreen();
 });
 
 it('asks to check a number above the kcal limit', async () => {
