@@ -10,13 +10,13 @@ import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
 import { BadgeBurst } from './BadgeBurst';
 import { BadgeMedal } from './BadgeMedal';
-import type { BadgeProgress } from './getBadgeProgress';
+import type { LockedBadgeProgress } from './describeLockedBadge';
 
 interface Props {
   code: BadgeCode;
   earnedDate: LocalDate | undefined;
   /** Shown until the badge is earned. */
-  progress?: BadgeProgress;
+  progress?: LockedBadgeProgress;
   isCelebration?: boolean;
   onClose: () => void;
 }

@@ -11,7 +11,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { BadgeMedal } from './BadgeMedal';
 import { BadgeSheet } from './BadgeSheet';
-import { getBadgeProgress } from './getBadgeProgress';
+import { describeLockedBadge } from './describeLockedBadge';
 
 interface Props {
   progress: GoalProgress;
@@ -38,7 +38,7 @@ export function BadgesCard({ progress }: Props) {
             <AppText variant="footnote" color="textTertiary" align="center">
               {earnedDate
                 ? formatDate(earnedDate, 'monthDayYear')
-                : getBadgeProgress(code, progress, profile).label}
+                : describeLockedBadge(code, progress, profile).label}
             </AppText>
           </AppPressable>
         );
@@ -47,7 +47,7 @@ export function BadgesCard({ progress }: Props) {
         <BadgeSheet
           code={openCode}
           earnedDate={getEarnedDate(openCode)}
-          progress={getBadgeProgress(openCode, progress, profile)}
+          progress={describeLockedBadge(openCode, progress, profile)}
           onClose={() => setOpenCode(null)}
         />
       )}

@@ -86,6 +86,15 @@ it('shows "Off" in Settings when every reminder is switched off', async () => {
   expect(await screen.findByRole('button', { name: 'Reminders' })).toHaveTextContent(/Off$/);
 });
 
+it('stays "On" in Settings while no nudge can be planned', async () => {
+  await openReminders();
+
+  await pickTime('Quiet hours start', '08:30');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Reminders' })).toHaveTextContent(/On$/);
+});
+
 it('explains quiet hours that leave no time for a nudge', async () => {
   await openReminders();
 

@@ -8,17 +8,17 @@ import { i18n } from '../../i18n';
 import { formatNumber, formatWeight } from '../../i18n/formatNumbers';
 import type { GoalProgress } from '../../services/goals/getGoalProgress';
 
-export interface BadgeProgress {
+export interface LockedBadgeProgress {
   label: string;
   /** Null when there is nothing to measure. */
   fraction: number | null;
 }
 
-export function getBadgeProgress(
+export function describeLockedBadge(
   code: BadgeCode,
   { todayStepCount, weekStepCount, streakDayCount, weight }: GoalProgress,
   { stepGoal, weightUnit }: Profile,
-): BadgeProgress {
+): LockedBadgeProgress {
   switch (code) {
     case 'firstGoal': {
       const amount = formatNumber(Math.max(0, stepGoal - todayStepCount));
