@@ -54,7 +54,7 @@ export const data = {
         "It couldn't be opened. Check that it has finished downloading and that your phone has free space.",
       unreadableZip:
         "It couldn't be unpacked: it isn't a ZIP file, it's damaged, or your phone is out of space.",
-      foreignFile: "It isn't a Stepmint backup. Choose the ZIP file exactly as Export made it.",
+      foreignFile: "It isn't a Stepmint backup. Choose the ZIP file that Export made.",
       newerVersion: 'It was made by a newer version of Stepmint. Update the app, then try again.',
       damagedRecords: 'The records in this backup are damaged. Export it again if you can.',
       archiveTooLarge: 'It holds more than {{archiveGb}} GB.',

@@ -7,10 +7,11 @@ import {
 } from '../../domain/backup/backup';
 import { BackupError } from '../../domain/backup/backupError';
 import { parseBackup } from '../../domain/backup/parseBackup';
+import { PHOTO_DIRECTORY } from '../../domain/meals';
 import type { Dependencies } from '../../platform/dependencies';
 import type { FileStorage, PickedDocument } from '../../platform/files';
 import { detachMissingPhotos } from './backupPhotos';
-import { EXTRACTED_DIRECTORY, EXTRACTED_PHOTO_DIRECTORY, IMPORT_DIRECTORY } from './transferFiles';
+import { EXTRACTED_DIRECTORY, findExtractedBackup, IMPORT_DIRECTORY } from './transferFiles';
 
 const ZIP_PATH = `${IMPORT_DIRECTORY}/backup.zip`;
 
@@ -27,24 +28,25 @@ export async function extractBackup(
 
 export async function readExtractedBackup(
   files: FileStorage,
-): Promise<Backup & { missingPhotoCount: number }> {
-  const extractedFiles = await files.listFiles(EXTRACTED_DIRECTORY);
-  const jsonFile = extractedFiles.find(file => file.name === BACKUP_FILE_NAME);
-  if (!jsonFile) {
+): Promise<Backup & { directory: string; missingPhotoCount: number }> {
+  const extracted = await findExtractedBackup(files);
+  if (!extracted) {
     throw new BackupError('foreignFile', `The archive has no ${BACKUP_FILE_NAME}`);
   }
-  if (jsonFile.sizeBytes > MAX_BACKUP_JSON_BYTES) {
+  const { directory, jsonSizeBytes } = extracted;
+  if (jsonSizeBytes > MAX_BACKUP_JSON_BYTES) {
     throw new BackupError(
       'recordsTooLarge',
-      `sizeBytes must be at most ${MAX_BACKUP_JSON_BYTES}, got ${jsonFile.sizeBytes}`,
+      `jsonSizeBytes must be at most ${MAX_BACKUP_JSON_BYTES}, got ${jsonSizeBytes}`,
     );
   }
 
-  const text = await files.readFile(`${EXTRACTED_DIRECTORY}/${BACKUP_FILE_NAME}`, 'utf8');
+  const text = await files.readFile(`${directory}/${BACKUP_FILE_NAME}`, 'utf8');
   const { records, ...backup } = await parseBackup(text);
-  const meals = await detachMissingPhotos(files, records.meals, EXTRACTED_PHOTO_DIRECTORY);
+  const meals = await detachMissingPhotos(files, records.meals, `${directory}/${PHOTO_DIRECTORY}`);
   return {
     ...backup,
+    directory,
     records: { ...records, meals },
     missingPhotoCount: getPhotoPaths(records.meals).length - getPhotoPaths(meals).length,
   };

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../platform/dependencies';
 import { updateProfile } from '../profile';
 import { restoreSettings } from './backupSettings';
 import { readExtractedBackup } from './extractedBackup';
-import { EXTRACTED_DIRECTORY, TRANSFER_LOCK } from './transferFiles';
+import { TRANSFER_LOCK } from './transferFiles';
 
 /**
  * Merges the backup that `pickBackup` extracted, and returns the resulting profile. Idempotent, so
@@ -17,8 +17,8 @@ export function importBackup(
 ): Promise<Profile> {
   const { files, locks } = dependencies;
   return locks.runExclusive(TRANSFER_LOCK, async () => {
-    const { records, settings } = await readExtractedBackup(files);
-    await mergeRecords(dependencies, records);
+    const { directory, records, settings } = await readExtractedBackup(files);
+    await mergeRecords(dependencies, records, directory);
     // An empty update gives today this phone's step goal instead of the backup's.
     return shouldRestoreSettings
       ? restoreSettings(dependencies, settings)
@@ -29,11 +29,12 @@ export function importBackup(
 async function mergeRecords(
   { clock, database, files }: Dependencies,
   records: BackupRecords,
+  backupDirectory: string,
 ): Promise<void> {
   // Photos can take minutes to copy, and a transaction would block every screen meanwhile.
   const { meals } = await omitStoredRecords(database, records);
   for (const photoPath of getPhotoPaths(meals)) {
-    await files.copyFile(`${EXTRACTED_DIRECTORY}/${photoPath}`, photoPath);
+    await files.copyFile(`${backupDirectory}/${photoPath}`, photoPath);
   }
 
   await database.runInTransaction(async transaction => {

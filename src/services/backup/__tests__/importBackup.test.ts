@@ -135,3 +135,20 @@ it('stores no record when the last write fails', async () => {
 
   expect(await countRows(dependencies)).toBe(0);
 });
+
+it.each(['', 'stepmint-2027-01-06 2/'])(
+  'imports the photo of an export that macOS zipped again under "%s"',
+  async prefix => {
+    const zip = createZip({
+      [`__MACOSX/${prefix}._backup.json`]: 'attributes',
+      [`__MACOSX/${prefix}photos/._meal-1.jpg`]: 'attributes',
+      [`${prefix}.DS_Store`]: '',
+      [`${prefix}backup.json`]: JSON.stringify(createBackup()),
+      [`${prefix}photos/meal-1.jpg`]: 'photo',
+    });
+
+    await importZip(dependencies, zip);
+
+    expect(await dependencies.files.readFile('photos/meal-1.jpg', 'utf8')).toBe('photo');
+  },
+);
