@@ -2,10 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CoachSummary } from '../../../contract/coach';
 import { calculateWeightChange } from '../../domain/weight';
+import { useFontScale } from '../../hooks/useFontScale';
 import { formatKcal, formatNumber, formatWeight } from '../../i18n/formatNumbers';
 import { formatSignedChange } from '../../i18n/formatWeightChange';
 import { colors, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
+
+const MIN_FIELD_WIDTH = 76;
 
 interface Props {
   summary: CoachSummary;
@@ -14,6 +17,7 @@ interface Props {
 /** Every field of the summary apart from its days. */
 export function SummaryGoals({ summary }: Props) {
   const { t } = useTranslation();
+  const minWidth = MIN_FIELD_WIDTH * useFontScale();
   const { targetWeightKg, trendKgPerWeek, weightUnit } = summary;
   const noData = t('coach.summary.noData');
   const formatChange = (kg: number) =>
@@ -41,7 +45,7 @@ export function SummaryGoals({ summary }: Props) {
   return (
     <View style={styles.grid}>
       {fields.map(({ name, value }) => (
-        <View key={name} accessible style={styles.field}>
+        <View key={name} accessible style={[styles.field, { minWidth }]}>
           <AppText variant="footnote" color="textTertiary">
             {t(`coach.summary.${name}`)}
           </AppText>
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.surfaceVariant,
   },
-  field: { width: '33.3%' },
+  field: { width: '33%', flexGrow: 1 },
 });

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calculateMacroTotals, calculateMealKcal, type MealItem } from '../../../domain/meals';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { formatGrams } from '../../../i18n/formatMeals';
 import { formatKcal, formatNumber } from '../../../i18n/formatNumbers';
 import { useProfile } from '../../../store/hooks';
 import { spacing } from '../../../theme';
-import { clamp } from '../../../utils/math';
 import { AppText } from '../../AppText';
 import { Card } from '../../Card';
 import { GoalRing } from '../../GoalRing';
@@ -24,11 +24,11 @@ export function IntakeCard({ items, isToday }: Props) {
   const { t } = useTranslation();
   const { kcalTarget } = useProfile();
   const isNarrow = useIsNarrowScreen();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   const eatenKcal = calculateMealKcal(items);
   const belowTargetLabel = t(isToday ? 'food.day.kcalLeft' : 'food.day.kcalUnder');
-  const ringSize = (isNarrow ? 108 : 132) * clamp(fontScale, 1, 2);
+  const ringSize = (isNarrow ? 108 : 132) * Math.max(fontScale, 1);
 
   return (
     <Card tint="food" style={styles.card}>
