@@ -63,6 +63,10 @@ module.exports = {
             allowTypeImports: true,
             message: 'Import the single module: Metro bundles everything in a root import.',
           })),
+          {
+            name: 'zod',
+            message: 'Import zod/v3: the root entry adds 500 kB to the phone bundle.',
+          },
         ],
       },
     },

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   MAX_DISPLAY_NAME_LENGTH,
   parseSignInCode,
@@ -7,11 +7,11 @@ import {
   type Session,
   type SignInRequest,
 } from '../account';
-import { createNameSchema, createTextSchema, emailSchema } from './common';
+import { createNameSchema, createTextSchema, emailSchema, type Schema } from './common';
 
 export const signInCodeRequestSchema = z.object({ email: emailSchema });
 
-export const signInRequestSchema: z.ZodType<SignInRequest> = z.object({
+export const signInRequestSchema: Schema<SignInRequest> = z.object({
   email: emailSchema,
   code: createTextSchema(parseSignInCode, `must have ${SIGN_IN_CODE_LENGTH} digits`),
 });
@@ -20,13 +20,13 @@ export const accountUpdateSchema = z.object({
   displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH),
 });
 
-export const accountSchema: z.ZodType<Account> = z.object({
+export const accountSchema: Schema<Account> = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string().nullable(),
 });
 
-export const sessionSchema: z.ZodType<Session> = z.object({
+export const sessionSchema: Schema<Session> = z.object({
   token: z.string().min(1),
   account: accountSchema,
 });

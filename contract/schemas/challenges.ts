@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   MAX_CHALLENGE_NAME_LENGTH,
   MAX_DAILY_STEPS,
@@ -7,13 +7,13 @@ import {
   type Leaderboard,
   type NewChallenge,
 } from '../challenges';
-import { createNameSchema, dateSchema } from './common';
+import { createNameSchema, dateSchema, type Schema } from './common';
 
-const dailyStepsSchema = z.record(dateSchema, z.int().min(0).max(MAX_DAILY_STEPS));
+const dailyStepsSchema = z.record(dateSchema, z.number().int().min(0).max(MAX_DAILY_STEPS));
 
-export const challengeIdSchema = z.guid();
+export const challengeIdSchema = z.string().uuid();
 
-export const newChallengeSchema: z.ZodType<NewChallenge> = z.object({
+export const newChallengeSchema: Schema<NewChallenge> = z.object({
   id: challengeIdSchema,
   name: createNameSchema(MAX_CHALLENGE_NAME_LENGTH),
   startDate: dateSchema,
@@ -25,8 +25,8 @@ export const stepUploadSchema = z.object({ dailySteps: dailyStepsSchema });
 const participantSchema = z.object({
   userId: z.string(),
   displayName: z.string(),
-  totalSteps: z.int().min(0),
-  rank: z.int().min(1),
+  totalSteps: z.number().int().min(0),
+  rank: z.number().int().min(1),
 });
 
 const challengeSchema = z.object({
@@ -37,26 +37,26 @@ const challengeSchema = z.object({
   ownerId: z.string(),
   inviteCode: z.string(),
   isFinal: z.boolean(),
-  participantCount: z.int().min(1),
+  participantCount: z.number().int().min(1),
   participants: z.array(participantSchema),
 });
 
-export const challengeListSchema: z.ZodType<{ challenges: Challenge[] }> = z.object({
+export const challengeListSchema: Schema<{ challenges: Challenge[] }> = z.object({
   challenges: z.array(challengeSchema),
 });
 
-export const leaderboardSchema: z.ZodType<Leaderboard> = challengeSchema.extend({
+export const leaderboardSchema: Schema<Leaderboard> = challengeSchema.extend({
   participants: z.array(
     participantSchema.extend({ dailySteps: dailyStepsSchema, updatedAtMs: z.number().nullable() }),
   ),
 });
 
-export const inviteSchema: z.ZodType<Invite> = z.object({
+export const inviteSchema: Schema<Invite> = z.object({
   challengeId: z.string(),
   name: z.string(),
   startDate: dateSchema,
   endDate: dateSchema,
   ownerName: z.string(),
-  participantCount: z.int().min(1),
+  participantCount: z.number().int().min(1),
   isParticipant: z.boolean(),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   COACH_SUMMARY_DAY_COUNT,
   MAX_COACH_MESSAGE_COUNT,
@@ -6,7 +6,7 @@ import {
   MAX_COACH_REPLY_LENGTH,
   type CoachRequest,
 } from '../coach';
-import { dateSchema, receiptSchema } from './common';
+import { dateSchema, quantitySchema, receiptSchema, type Schema } from './common';
 
 const questionTextSchema = z.string().trim().min(1).max(MAX_COACH_QUESTION_LENGTH);
 const replyTextSchema = z.string().trim().min(1).max(MAX_COACH_REPLY_LENGTH);
@@ -18,23 +18,23 @@ const turnSchema = z.discriminatedUnion('role', [
 
 const summaryDaySchema = z.object({
   date: dateSchema,
-  stepCount: z.number().min(0).nullable(),
-  eatenKcal: z.number().min(0).nullable(),
-  trendWeightKg: z.number().positive().nullable(),
+  stepCount: quantitySchema.nullable(),
+  eatenKcal: quantitySchema.nullable(),
+  trendWeightKg: quantitySchema.positive().nullable(),
 });
 
 const summarySchema = z.object({
   days: z.array(summaryDaySchema).max(COACH_SUMMARY_DAY_COUNT),
-  trendKgPerWeek: z.number().nullable(),
-  stepGoal: z.number().positive(),
-  kcalTarget: z.number().positive(),
-  targetWeightKg: z.number().positive().nullable(),
+  trendKgPerWeek: z.number().finite().nullable(),
+  stepGoal: quantitySchema.positive(),
+  kcalTarget: quantitySchema.positive(),
+  targetWeightKg: quantitySchema.positive().nullable(),
   weightUnit: z.enum(['kg', 'lb']),
   distanceUnit: z.enum(['km', 'mi']),
   isMinor: z.boolean(),
 });
 
-export const coachRequestSchema: z.ZodType<CoachRequest> = z.object({
+export const coachRequestSchema: Schema<CoachRequest> = z.object({
   messages: z
     .array(turnSchema)
     .max(MAX_COACH_MESSAGE_COUNT)

@@ -1,13 +1,16 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { ERROR_STATUSES, type ErrorResponse, type ServerErrorCode } from '../errors';
 import type { StoreReceipt } from '../premium';
 import { parseEmail, parseName } from '../text';
 
 const MAX_RECEIPT_FIELD_LENGTH = 16_384;
 
+/** A schema that parses any input to `Output`. */
+export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
+
 /** Wraps a parser that returns null for invalid text, so that forms and the server share it. */
 export function createTextSchema(parseText: (text: string) => string | null, message: string) {
-  return z.string().transform(parseText).pipe(z.string(message));
+  return z.string().transform(parseText).pipe(z.string({ message }));
 }
 
 export function createNameSchema(maxLength: number) {
@@ -19,15 +22,20 @@ export function createNameSchema(maxLength: number) {
 
 export const emailSchema = createTextSchema(parseEmail, 'must be one email address');
 
+export const quantitySchema = z.number().finite().min(0);
+
 // ISO 8601 has a year 0, which PostgreSQL refuses.
-export const dateSchema = z.iso.date().refine(date => date >= '1970', 'must be in 1970 or later');
+export const dateSchema = z
+  .string()
+  .date()
+  .refine(date => date >= '1970', 'must be in 1970 or later');
 
 const receiptFieldSchema = z
   .string()
   .max(MAX_RECEIPT_FIELD_LENGTH)
   .regex(/^[!-~]+$/, 'must be printable ASCII');
 
-export const receiptSchema: z.ZodType<StoreReceipt | null> = z
+export const receiptSchema: Schema<StoreReceipt | null> = z
   .discriminatedUnion('store', [
     z.object({
       store: z.literal('apple'),
@@ -41,9 +49,9 @@ export const receiptSchema: z.ZodType<StoreReceipt | null> = z
 
 export const emptyResponseSchema = z.void();
 
-export const errorResponseSchema: z.ZodType<ErrorResponse> = z.object({
+export const errorResponseSchema: Schema<ErrorResponse> = z.object({
   error: z.object({
-    code: z.enum(Object.keys(ERROR_STATUSES) as ServerErrorCode[]),
+    code: z.enum(Object.keys(ERROR_STATUSES) as [ServerErrorCode]),
     message: z.string(),
   }),
 });

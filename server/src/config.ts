@@ -1,7 +1,7 @@
 import { X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { emailSchema } from '../../contract/schemas/common';
+import { parseEmail } from '../../contract/text';
 import type { AppConfig } from './dependencies';
 import { describeIssues } from './http/parseBody';
 import type { SmtpOptions } from './mail/mailer';
@@ -31,6 +31,7 @@ function createFileSchema<Content>(description: string, parseFile: (file: Buffer
   });
 }
 
+const emailSchema = z.string().transform(parseEmail).pipe(z.string('must be one email address'));
 const countSchema = z.string().pipe(z.coerce.number<string>().int().min(0));
 const portSchema = countSchema.pipe(z.number().max(65_535));
 

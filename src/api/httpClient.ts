@@ -1,5 +1,4 @@
-import type { ZodType } from 'zod';
-import { errorResponseSchema } from '../../contract/schemas/common';
+import { errorResponseSchema, type Schema } from '../../contract/schemas/common';
 import type { Clock } from '../platform/device';
 import type { TokenStorage } from '../platform/storage';
 import { ApiError } from './apiError';
@@ -19,7 +18,7 @@ export interface HttpClientOptions {
 interface HttpRequest<Result> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
-  responseSchema: ZodType<Result>;
+  responseSchema: Schema<Result>;
   body?: object;
   timeoutMs?: number;
   signal?: AbortSignal;
@@ -37,7 +36,7 @@ export interface HttpClient {
   sendRequest<Result>(request: HttpRequest<Result>): Promise<Result>;
 }
 
-function parseResponse<Result>({ status, text }: HttpResponse, schema: ZodType<Result>): Result {
+function parseResponse<Result>({ status, text }: HttpResponse, schema: Schema<Result>): Result {
   try {
     return schema.parse(status === 204 ? undefined : JSON.parse(text));
   } catch {

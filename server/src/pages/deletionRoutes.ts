@@ -1,5 +1,5 @@
 import express, { Router } from 'express';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseSignInCode } from '../../../contract/account';
 import { parseEmail } from '../../../contract/text';
 import { deleteUser } from '../account/deleteUser';

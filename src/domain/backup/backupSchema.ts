@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { MAX_DURATION_MIN, MAX_ITEM_KCAL, WORKOUT_TYPES } from '../../../contract/analysis';
 import { MAX_COACH_REPLY_LENGTH } from '../../../contract/coach';
 import { BADGE_CODES } from '../badges';
@@ -16,14 +16,17 @@ const MAX_INSTANT_MS = Date.UTC(9999, 0, 1);
 
 /** Allows no dot or slash, because a meal's id is also the name of its photo file. */
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
-const dateSchema = z.iso.date().refine(date => date >= MIN_DATE, `must not precede ${MIN_DATE}`);
-const instantSchema = z.int().min(Date.parse(MIN_DATE)).max(MAX_INSTANT_MS);
+const dateSchema = z
+  .string()
+  .date()
+  .refine(date => date >= MIN_DATE, `must not precede ${MIN_DATE}`);
+const instantSchema = z.number().int().min(Date.parse(MIN_DATE)).max(MAX_INSTANT_MS);
 const nameSchema = z.string().max(MAX_NAME_LENGTH);
 const quantitySchema = z.number().min(0).max(MAX_QUANTITY);
 const countSchema = quantitySchema.int();
 const goalSchema = countSchema.positive();
 const kgSchema = z.number().min(MIN_WEIGHT_KG).max(MAX_WEIGHT_KG);
-const timeOfDaySchema = z.iso.time({ precision: -1 });
+const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:mm');
 
 function createUniqueListSchema<Item>(itemSchema: z.ZodType<Item>, key: keyof Item & string) {
   return z
@@ -43,7 +46,7 @@ const profileSchema = z.object({
   weightUnit: z.enum(['kg', 'lb']),
   distanceUnit: z.enum(['km', 'mi']),
   lengthUnit: z.enum(['cm', 'in']),
-  weekStartDay: z.literal([0, 1, 6]),
+  weekStartDay: z.union([z.literal(0), z.literal(1), z.literal(6)]),
   stepGoal: goalSchema,
   weeklyStepGoal: goalSchema,
   kcalTarget: goalSchema,
@@ -59,10 +62,12 @@ const profileSchema = z.object({
 
 const reminderSettingsSchema = z.object({
   isNudgeEnabled: z.boolean(),
-  inactivityMin: z.literal(INACTIVITY_MIN_OPTIONS),
+  inactivityMin: z
+    .number()
+    .refine(value => INACTIVITY_MIN_OPTIONS.some(option => option === value)),
   quietStart: timeOfDaySchema,
   quietEnd: timeOfDaySchema,
-  days: z.array(z.int().min(0).max(6)).max(7),
+  days: z.array(z.number().int().min(0).max(6)).max(7),
   weighInTime: timeOfDaySchema.nullable(),
 });
 
@@ -103,7 +108,7 @@ const workoutSchema = z.object({
   date: dateSchema,
   startedAtMs: instantSchema,
   type: z.enum(WORKOUT_TYPES),
-  durationMin: z.int().min(1).max(MAX_DURATION_MIN),
+  durationMin: z.number().int().min(1).max(MAX_DURATION_MIN),
   distanceKm: quantitySchema.nullable(),
   kcal: countSchema,
   isKcalCustom: z.boolean(),
@@ -141,4 +146,7 @@ export const backupSchema: z.ZodType<Backup> = z.object({
 });
 
 /** The fields that every version of the format has. */
-export const backupHeaderSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
+export const backupHeaderSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.number().int(),
+});
