@@ -4,7 +4,6 @@ export const activity = {
   types: { walk: 'Walk', run: 'Run', cycle: 'Cycle', strength: 'Strength', other: 'Other' },
   minutes: '{{minuteCount}}\u00a0min',
   hours: '{{hourCount}}\u00a0h',
-  separator: ' · ',
   thisWeek: 'This week',
   lastWeek: 'Last week',
   workoutCount_one: '{{count}} workout',

@@ -13,6 +13,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
+  detailSeparator: ' · ',
   invalidDecimal: 'Enter a number from {{range}}.',
   invalidInteger: 'Enter a whole number from {{range}}.',
   saveFailed: "Couldn't save. Check that your phone has free space, then try again.",
