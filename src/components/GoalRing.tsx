@@ -31,8 +31,8 @@ export function GoalRing({
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const halfCircleTo = (y: number) => `A ${radius} ${radius} 0 0 1 ${center} ${y}`;
-  const clockwisePath = `M ${center} ${center - radius} ${halfCircleTo(center + radius)} ${halfCircleTo(center - radius)}`;
+  const buildHalfCircle = (y: number) => `A ${radius} ${radius} 0 0 1 ${center} ${y}`;
+  const clockwisePath = `M ${center} ${center - radius} ${buildHalfCircle(center + radius)} ${buildHalfCircle(center - radius)}`;
 
   const animatedFraction = useAnimatedFraction(fraction);
   const arcProps = useAnimatedProps(() => ({

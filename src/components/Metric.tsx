@@ -8,11 +8,12 @@ interface Props {
   unit?: string;
   variant?: TextVariant;
   color?: ColorName;
+  align?: 'center';
 }
 
-export function Metric({ value, unit, variant = 'metric', color }: Props) {
+export function Metric({ value, unit, variant = 'metric', color, align }: Props) {
   return (
-    <AppText variant={variant} color={color}>
+    <AppText variant={variant} color={color} align={align}>
       {value}
       {unit !== undefined && (
         // A nested line height would override the value's on iOS and clip its digits.

@@ -21,7 +21,7 @@ export function MetricRow({ metrics }: Props) {
           accessible
           style={[styles.column, { flexBasis }, index > 0 && styles.dividedColumn]}
         >
-          <Metric value={value} unit={unit} variant="heading" />
+          <Metric value={value} unit={unit} variant="heading" align="center" />
           <AppText variant="caption" color="textTertiary" align="center">
             {label}
           </AppText>
