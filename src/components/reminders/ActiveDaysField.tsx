@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { getWeekRange, listDates, toStartOfDay } from '../../domain/dates';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDate } from '../../i18n/formatDates';
 import { useProfile, useToday } from '../../store/hooks';
 import { Chip } from '../Chip';
 import { ChipField } from './ChipField';
+import { useChipRowCount } from './useChipRowCount';
 
 interface Props {
   days: number[];
@@ -15,7 +15,7 @@ export function ActiveDaysField({ days, onChange }: Props) {
   const { t } = useTranslation();
   const { weekStartDay } = useProfile();
   const today = useToday();
-  const isNarrow = useIsNarrowScreen();
+  const labelPattern = useChipRowCount() === 1 ? 'weekdayInitial' : 'shortWeekday';
 
   return (
     <ChipField role="group" label={t('reminders.nudgeSettings.days')}>
@@ -26,7 +26,7 @@ export function ActiveDaysField({ days, onChange }: Props) {
           <Chip
             key={day}
             role="checkbox"
-            label={formatDate(date, isNarrow ? 'shortWeekday' : 'weekdayInitial')}
+            label={formatDate(date, labelPattern)}
             fullLabel={formatDate(date, 'weekday')}
             isSelected={isActive}
             onPress={() =>

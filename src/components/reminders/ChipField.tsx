@@ -1,8 +1,8 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { useChipRowCount } from './useChipRowCount';
 
 interface Props {
   label: string;
@@ -12,7 +12,7 @@ interface Props {
 
 /** A labelled row of equally wide chips, or two rows on a narrow screen. */
 export function ChipField({ label, role, children }: Props) {
-  const rowCount = useIsNarrowScreen() ? 2 : 1;
+  const rowCount = useChipRowCount();
   const columnCount = Math.ceil(Children.count(children) / rowCount);
   // With the gaps, one more chip of this width does not fit in a row.
   const minWidth = `${100 / (columnCount + 1)}%` as const;
@@ -33,6 +33,6 @@ export function ChipField({ label, role, children }: Props) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm, paddingVertical: spacing.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
   cell: { flex: 1 },
 });
