@@ -29,13 +29,15 @@ export function NutritionCard({ meal: { items, source } }: Props) {
           <Pill label={t('food.review.aiEstimate')} color="coach" icon={Sparkles} />
         )}
       </View>
-      <MetricRow
-        metrics={calculateMacroTotals(items).map(({ macro, grams }) => ({
-          label: t(`food.macros.${macro}`),
-          value: hasMacros ? formatNumber(grams) : t('food.review.unknownValue'),
-          unit: hasMacros ? t('units.g') : undefined,
-        }))}
-      />
+      {hasMacros && (
+        <MetricRow
+          metrics={calculateMacroTotals(items).map(({ macro, grams }) => ({
+            label: t(`food.macros.${macro}`),
+            value: formatNumber(grams),
+            unit: t('units.g'),
+          }))}
+        />
+      )}
     </Card>
   );
 }

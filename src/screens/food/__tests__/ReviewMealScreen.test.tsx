@@ -91,6 +91,10 @@ describe('a manual entry', () => {
     await enterText('Calories of Soup', '200');
   });
 
+  it('shows no macros', () => {
+    expect(screen.queryByText('Protein')).not.toBeOnTheScreen();
+  });
+
   it('is stored once when Save is tapped twice', async () => {
     const button = screen.getByRole('button', { name: 'Save meal' });
 
