@@ -10,14 +10,17 @@ import { quantitySchema, receiptSchema, type Schema } from './common';
 
 /** Base64 of FF D8 FF, the first bytes of every JPEG. */
 const JPEG_BASE64_PREFIX = '/9j/';
-/** The pattern of zod's own `base64` check overflows the stack on several megabytes. */
-const BASE64_PATTERN = /^[A-Za-z0-9+/]+={0,2}$/;
+/**
+ * Matches a character outside the alphabet, or misplaced padding. A pattern that matches the whole
+ * text, such as zod's `base64` check, can overflow the backtracking stack on several megabytes.
+ */
+const INVALID_BASE64_PATTERN = /[^A-Za-z0-9+/=]|=[^=]|===/;
 
 export const photoAnalysisRequestSchema: Schema<PhotoAnalysisRequest> = z.object({
   jpegBase64: z
     .string()
-    .regex(BASE64_PATTERN, 'must be base64')
-    .startsWith(JPEG_BASE64_PREFIX, 'must be a JPEG image'),
+    .startsWith(JPEG_BASE64_PREFIX, 'must be a JPEG image')
+    .refine(text => !INVALID_BASE64_PATTERN.test(text), 'must be base64'),
   receipt: receiptSchema,
 });
 

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { execSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -16,9 +17,9 @@ beforeAll(() => {
   execSync('npm run build', { cwd: SERVER_DIRECTORY, stdio: 'pipe' });
 });
 
-async function startBundle(environment = {}) {
+async function startBundle(environment = {}, nodeOptions = []) {
   const smtp = await startSmtpServer();
-  const child = spawn(process.execPath, [BUNDLE_PATH], {
+  const child = spawn(process.execPath, [...nodeOptions, BUNDLE_PATH], {
     env: {
       ...REQUIRED_ENVIRONMENT,
       DATABASE_URL: getTestDatabaseUrl(),
@@ -80,6 +81,17 @@ it('sends no code to an SMTP server without TLS by default', async () => {
   await api.post('/v1/sign-in-codes').send({ email: 'maya@example.com' }).expect(503);
 
   expect(smtp.mails).toEqual([]);
+});
+
+it('validates a photo of several megabytes without regexp optimization', async () => {
+  const { api } = await startBundle({}, ['--no-regexp-optimization']);
+  const jpegBase64 = Buffer.alloc(5_242_881, 'ffd8ff', 'hex').toString('base64');
+
+  const response = await api.post('/v1/analyse-meal').send({ jpegBase64 });
+
+  expect(response.body.error.message).toBe(
+    'jpegBase64 must hold at most 5242880 bytes, got 5242881',
+  );
 });
 
 it('exits with code 0 on SIGTERM', async () => {

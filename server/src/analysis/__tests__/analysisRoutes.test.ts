@@ -45,6 +45,15 @@ describe('meal analysis', () => {
     expect(body.error.message).toBe('jpegBase64: must be a JPEG image');
   });
 
+  it.each(['/9j/4A Q', '/9j/4A=Q', '/9j/4==='])(
+    'refuses the invalid base64 %p',
+    async jpegBase64 => {
+      const { body } = await analyseMeal(await startTestApp(), { jpegBase64 });
+
+      expect(body.error.message).toBe('jpegBase64: must be base64');
+    },
+  );
+
   it.each([
     [5_242_880, 200],
     [5_242_881, 413],
