@@ -1,9 +1,15 @@
-import type { WeekStartDay } from './dates';
+import type { LocalDate, WeekStartDay } from './dates';
 import type { NumberLimits } from './numbers';
 import type { DistanceUnit, LengthUnit, WeightUnit } from './units';
 import type { WeightTarget } from './weightTarget';
 
 export type Sex = 'female' | 'male';
+
+export interface PastKcalTarget {
+  /** The last date on which the target applied. */
+  endDate: LocalDate;
+  kcal: number;
+}
 
 export interface Profile {
   isOnboarded: boolean;
@@ -19,6 +25,8 @@ export interface Profile {
   stepGoal: number;
   weeklyStepGoal: number;
   kcalTarget: number;
+  /** In ascending date order. */
+  pastKcalTargets: PastKcalTarget[];
   weightTarget: WeightTarget | null;
 }
 
@@ -57,6 +65,7 @@ export function createDefaultProfile(countryCode: string): Profile {
     stepGoal: 8000,
     weeklyStepGoal: 56_000,
     kcalTarget: 2000,
+    pastKcalTargets: [],
     weightTarget: null,
   };
 }

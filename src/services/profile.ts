@@ -1,6 +1,7 @@
 import { profileRecord } from '../db/records/profileRecord';
 import { updateStepGoalFrom } from '../db/stepDays';
 import { toLocalDate } from '../domain/dates';
+import { freezePastKcalTargets } from '../domain/kcalTargets';
 import { createDefaultProfile, type Profile } from '../domain/profile';
 import type { Dependencies } from '../platform/dependencies';
 
@@ -8,7 +9,7 @@ export async function getProfile({ storage, locale }: Dependencies): Promise<Pro
   return (await profileRecord.read(storage)) ?? createDefaultProfile(locale.getCountryCode());
 }
 
-/** A new step goal applies from today; past dates keep theirs. */
+/** A new step goal or calorie target applies from today; past dates keep theirs. */
 export function updateProfile(
   dependencies: Dependencies,
   changes: Partial<Profile>,
@@ -16,11 +17,16 @@ export function updateProfile(
   const { clock, database, locks, storage } = dependencies;
   // The lock is the step sync's, which copies the profile's goal onto each new date.
   return locks.runExclusive('steps', async () => {
-    const profile = { ...(await getProfile(dependencies)), ...changes };
+    const storedProfile = await getProfile(dependencies);
     const nowMs = clock.getNowMs();
+    const today = toLocalDate(nowMs);
+    const pastKcalTargets =
+      changes.kcalTarget === undefined
+        ? storedProfile.pastKcalTargets
+        : freezePastKcalTargets(storedProfile, today);
+    const profile = { ...storedProfile, pastKcalTargets, ...changes };
     await database.runInTransaction(async transaction => {
-      const today = { date: toLocalDate(nowMs), stepGoal: profile.stepGoal };
-      await updateStepGoalFrom(transaction, today, nowMs);
+      await updateStepGoalFrom(transaction, { date: today, stepGoal: profile.stepGoal }, nowMs);
       await profileRecord.write(storage, profile);
     });
     return profile;

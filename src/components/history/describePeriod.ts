@@ -1,4 +1,5 @@
 import { isBelowStepGoal, sumValues } from '../../domain/history';
+import { getKcalTargetOn } from '../../domain/kcalTargets';
 import { getStrideCm, type Profile } from '../../domain/profile';
 import { calculateDistanceKm } from '../../domain/steps';
 import { i18n } from '../../i18n';
@@ -8,14 +9,15 @@ import type { PeriodHistory } from '../../services/history/getPeriodHistory';
 
 /** Returns the line below a period's total, such as "31.9 km · goal met on 4 days". */
 export function describePeriod(history: PeriodHistory, profile: Profile): string {
-  if (history.days.length === 0) {
+  const lastDay = history.days.at(-1);
+  if (lastDay === undefined) {
     return i18n.t('history.nothingRecorded');
   }
   switch (history.metric) {
     case 'steps':
       return describeSteps(history, profile);
     case 'eaten':
-      return describeEatenKcal(history, profile);
+      return describeEatenKcal(history, getKcalTargetOn(profile, lastDay.date));
     case 'burned':
       return joinDetails([
         i18n.t('history.burnedSources'),
@@ -36,7 +38,7 @@ function describeSteps({ period, days, dailyGoal }: PeriodHistory, profile: Prof
   return joinDetails([distance, count > 0 ? i18n.t('history.goalDays', { count }) : null]);
 }
 
-function describeEatenKcal({ period, days }: PeriodHistory, { kcalTarget }: Profile): string {
+function describeEatenKcal({ period, days }: PeriodHistory, kcalTarget: number): string {
   const target = formatKcal(kcalTarget);
   if (period === 'day') {
     const percent = formatProgressPercent(sumValues(days), kcalTarget);

@@ -50,6 +50,7 @@ const profileSchema = z.object({
   stepGoal: goalSchema,
   weeklyStepGoal: goalSchema,
   kcalTarget: goalSchema,
+  pastKcalTargets: z.array(z.object({ endDate: dateSchema, kcal: goalSchema })),
   weightTarget: z
     .object({
       targetKg: kgSchema,

@@ -77,7 +77,7 @@ export function FoodScreen() {
               hasNext={selectedDate < today}
               onPage={pageDate}
             />
-            <IntakeCard items={meals.flatMap(meal => meal.items)} isToday={date === today} />
+            <IntakeCard date={date} items={meals.flatMap(meal => meal.items)} />
             <LogAgainChips date={date} items={suggestions?.frequentItems ?? []} />
             <SectionHeader title={t('food.day.meals')} detail={allowance} />
           </View>

@@ -7,6 +7,7 @@ import {
   type HistoryPeriod,
   sumByHour,
 } from '../../domain/history';
+import { getKcalTargetOn } from '../../domain/kcalTargets';
 import type { Dependencies } from '../../platform/dependencies';
 import { getProfile } from '../profile';
 import { calculatePeriodChange } from './calculatePeriodChange';
@@ -27,7 +28,7 @@ export interface PeriodHistory {
   days: DailyValue[];
   /** Null unless the period is a day. */
   hourlyValues: number[] | null;
-  /** The step goal of the period's last known day, or the calorie target. Null for burned kcal. */
+  /** The step goal or calorie target of the period's last known day. Null for burned kcal. */
   dailyGoal: number | null;
   changeFraction: number | null;
   /** The metric's earliest date, or null if it has no records. */
@@ -40,7 +41,8 @@ export async function getPeriodHistory(
   dependencies: Dependencies,
   { metric, period, date, today }: PeriodSelection,
 ): Promise<PeriodHistory> {
-  const { kcalTarget, stepGoal, weekStartDay } = await getProfile(dependencies);
+  const profile = await getProfile(dependencies);
+  const { stepGoal, weekStartDay } = profile;
   const range = getPeriodRange(period, date, weekStartDay);
   const previousRange = getPeriodRange(period, shiftDate(range.startDate, -1), weekStartDay);
   const [days, timedValues, firstDates] = await Promise.all([
@@ -49,7 +51,12 @@ export async function getPeriodHistory(
     findFirstDates(dependencies.database),
   ]);
   const periods = { metric, range, days, previousRange, today };
-  const goals = { steps: days.at(-1)?.stepGoal ?? stepGoal, eaten: kcalTarget, burned: null };
+  const lastDay = days.at(-1);
+  const goals = {
+    steps: lastDay?.stepGoal ?? stepGoal,
+    eaten: getKcalTargetOn(profile, lastDay?.date ?? range.endDate),
+    burned: null,
+  };
 
   return {
     metric,

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { LocalDate } from '../../../domain/dates';
+import { getKcalTargetOn } from '../../../domain/kcalTargets';
 import { calculateMacroTotals, calculateMealKcal, type MealItem } from '../../../domain/meals';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { formatGrams } from '../../../i18n/formatMeals';
 import { formatKcal, formatNumber } from '../../../i18n/formatNumbers';
-import { useProfile } from '../../../store/hooks';
+import { useProfile, useToday } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { AppText } from '../../AppText';
 import { Card } from '../../Card';
@@ -16,18 +18,19 @@ import { ProgressBar } from '../../ProgressBar';
 const COLORS_BY_MACRO = { proteinG: 'primary', carbsG: 'achievement', fatG: 'weight' } as const;
 
 interface Props {
+  date: LocalDate;
   items: MealItem[];
-  isToday: boolean;
 }
 
-export function IntakeCard({ items, isToday }: Props) {
+export function IntakeCard({ date, items }: Props) {
   const { t } = useTranslation();
-  const { kcalTarget } = useProfile();
+  const today = useToday();
+  const kcalTarget = getKcalTargetOn(useProfile(), date);
   const isNarrow = useIsNarrowScreen();
   const fontScale = useFontScale();
 
   const eatenKcal = calculateMealKcal(items);
-  const belowTargetLabel = t(isToday ? 'food.day.kcalLeft' : 'food.day.kcalUnder');
+  const belowTargetLabel = t(date === today ? 'food.day.kcalLeft' : 'food.day.kcalUnder');
   const ringSize = (isNarrow ? 108 : 132) * Math.max(fontScale, 1);
 
   return (

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { upsertMeals } from '../../../db/meals';
+import { updateProfile } from '../../../services/profile';
 import { blockWrites } from '../../../test-utils/blockWrites';
 import { createTestDependencies } from '../../../test-utils/createTestDependencies';
 import { createTestMeal, seedAnalysisCount, seedPendingMeal } from '../../../test-utils/meals';
@@ -26,6 +27,15 @@ async function deleteBreakfast() {
 }
 
 it("pages to the previous date's intake", async () => {
+  await openFood();
+
+  await pressButton('Previous');
+
+  expect(await screen.findByText('2,100 / 2,000 kcal')).toBeOnTheScreen();
+});
+
+it('keeps a past date on its target after the target changes', async () => {
+  await updateProfile(dependencies, { kcalTarget: 1600 });
   await openFood();
 
   await pressButton('Previous');

@@ -139,3 +139,12 @@ describe('the change from the previous period', () => {
     expect(await getStepChange('week', { '2027-01-04': 5000 })).toBeNull();
   });
 });
+
+it.each([
+  ['2027-01-01', 2000],
+  [TODAY, 1600],
+])('gives the week of %s the calorie target that applied then', async (date, expectedKcal) => {
+  await updateProfile(dependencies, { kcalTarget: 1600 });
+
+  expect((await getHistory('eaten', 'week', date)).dailyGoal).toBe(expectedKcal);
+});
