@@ -50,6 +50,7 @@ export const HEADER_NAMES = {
     'actual weight',
     'current weight',
     'recorded weight',
+    'daily weight',
     'morning weight',
     'my weight',
     'gewicht',
@@ -58,6 +59,7 @@ export const HEADER_NAMES = {
     'peso',
     '',
     'recorded',
+    'average weight',
   ],
   /** A file with several kinds of measurement has these two columns instead of a weight column. */
   metric: ['metric', 'type'],
@@ -81,16 +83,17 @@ export const HEADER_NAMES = {
     'usuario',
   ],
   note: ['note', 'notes', 'comment', 'comments', 'remarks', 'notiz', 'kommentar', 'commentaire'],
+  deleted: ['deleted', 'is deleted'],
+  utcOffset: ['time offset'],
   repetitions: ['reps', 'repetitions', 'sets'],
 };
 
 /**
- * date-fns patterns, with a space for any separator. A pattern with an `order` applies only to
- * files in that order. A weekday and a time are removed first.
+ * A space stands for any separator, and MMMM for a month's name. A pattern with an `order` applies
+ * only to files in that order. A weekday and a time are removed first.
  */
 export const DATE_FORMATS: { pattern: string; order?: DateOrder }[] = [
   { pattern: 'yyyy M d' },
-  { pattern: 'yyyyMMdd' },
   { pattern: 'yyyy MMMM d' },
   { pattern: 'd MMMM yyyy' },
   { pattern: 'd MMMM yy' },

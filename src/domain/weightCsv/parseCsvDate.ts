@@ -1,16 +1,22 @@
-import { parse } from 'date-fns/parse';
+import { isExists } from 'date-fns/isExists';
 import { HOUR_MS, type LocalDate, MINUTE_MS, toLocalDate } from '../dates';
 import { DATE_FORMATS, type DateOrder } from './csvFormats';
 
 const MIN_YEAR = 1900;
-/** date-fns reads a two-digit year as the nearest to this date: 1970 to 2069. */
-const REFERENCE_DATE = new Date(2020, 0, 1);
+/** A two-digit year is in the hundred years from this one. */
+const MIN_TWO_DIGIT_YEAR = 1970;
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
 
 const CLOCK = String.raw`(\d{1,2})(?:[:.h](\d\d)|(?=\s*[ap]\.?m))(?::(\d\d)(?:[.,]\d+)?)?`;
 const MERIDIEM = String.raw`(?:\s*([ap])\.?m\.?)?`;
 const ZONE = String.raw`\s*((?:Z|UTC|[A-Z]{2,3}T\b)?\s*(?:[+-]\d{1,2}:?(?:\d\d)?)?)`;
 const TRAILING_TIME = new RegExp(String.raw`(?:^|\bat |[T\s,])${CLOCK}${MERIDIEM}${ZONE}$`, 'i');
 const UTC_ZONE = /^(Z|UTC|\+00:?00)$/i;
+/** In seconds or milliseconds, from 2001 to 2033. */
+const UNIX_TIME = /^1\d{9}(\d{3})?$/;
 const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)\b( of)?/i;
 
@@ -27,8 +33,9 @@ export interface DateCandidate {
   timestampMs: number;
 }
 
+/** "02.03" does not count, because it can be a date without a year. */
 export function isTimeOnly(text: string): boolean {
-  return TRAILING_TIME.exec(text)?.index === 0;
+  return text.includes(':') && TRAILING_TIME.exec(text)?.index === 0;
 }
 
 /**
@@ -36,12 +43,15 @@ export function isTimeOnly(text: string): boolean {
  * `timeText` is the value of a separate time column, or empty.
  */
 export function parseCsvDate(text: string, timeText: string): DateCandidate[] {
+  if (UNIX_TIME.test(text)) {
+    return parseCsvDate(new Date(Number(text.slice(0, 10)) * 1000).toISOString(), '');
+  }
   const { timeOfDayMs, isUtc } = parseTime(timeText || text);
-  const dateText = normalizeDate(text.replace(TRAILING_TIME, ''));
-  const shape = getShape(dateText);
+  const parts = splitDate(text.replace(TRAILING_TIME, ''));
+  const shape = parts.map(getShape).join(' ');
   return FORMATS.filter(format => format.shape === shape).flatMap(({ pattern, order }) => {
-    const day = parse(dateText, pattern, REFERENCE_DATE);
-    if (Number.isNaN(day.getTime()) || day.getFullYear() < MIN_YEAR) {
+    const day = parseDay(parts, pattern);
+    if (!day) {
       return [];
     }
     const timestampMs = Date.UTC(day.getFullYear(), day.getMonth(), day.getDate()) + timeOfDayMs;
@@ -61,21 +71,46 @@ function parseTime(text: string): { timeOfDayMs: number; isUtc: boolean } {
   };
 }
 
-/** Turns "Mon, Sept. 2nd, 2024" into "Sep 2 2024". */
-function normalizeDate(text: string): string {
-  const words = text
+/** Splits "Mon, Sept. 2nd, 2024" into "Sept", "2" and "2024". */
+function splitDate(text: string): string[] {
+  const parts = text
     .replace(WEEKDAY, '')
     .replace(ORDINAL_SUFFIX, '$1')
-    .replace(/sept\b/i, 'Sep')
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
     .match(/\d+|[a-z]+/gi);
-  return words?.join(' ') ?? '';
+  return parts ?? [];
 }
 
-/** Turns "5 Jan 2024" into "n MMMM yyyy". On its own, date-fns would accept "5" for `yyyy`. */
-function getShape(dateText: string): string {
-  return dateText
-    .replace(/[a-z]+/gi, 'MMMM')
-    .replace(/\d{8}/, 'yyyyMMdd')
-    .replace(/\d{4}/, 'yyyy')
-    .replace(/\d+/g, 'n');
+/** "n" is a number that can be a day, a month or a two-digit year. */
+function getShape(part: string): string {
+  if (Number.isNaN(Number(part))) {
+    return 'MMMM';
+  }
+  return part.length <= 2 ? 'n' : 'y'.repeat(part.length);
+}
+
+function parseDay(parts: string[], pattern: string): Date | null {
+  const tokens = pattern.split(' ');
+  const getPart = (letter: string) => parts[tokens.findIndex(token => token[0] === letter)] ?? '';
+  const year = parseYear(getPart('y'));
+  const monthIndex = parseMonthIndex(getPart('M'));
+  const day = Number(getPart('d'));
+  return year >= MIN_YEAR && isExists(year, monthIndex, day)
+    ? new Date(year, monthIndex, day)
+    : null;
+}
+
+function parseYear(text: string): number {
+  if (text.length !== 2) {
+    return Number(text);
+  }
+  const year = Number(`19${text}`);
+  return year >= MIN_TWO_DIGIT_YEAR ? year : year + 100;
+}
+
+/** Accepts a number, or the first three or more letters of a name. Returns -1 for other text. */
+function parseMonthIndex(text: string): number {
+  return text.length <= 2
+    ? (Number(text) || 0) - 1
+    : MONTH_NAMES.findIndex(name => name.startsWith(text.toLowerCase()));
 }

@@ -1,7 +1,7 @@
 import { parseDecimal } from '../numbers';
 import type { WeightUnit } from '../units';
 
-export type CsvUnit = WeightUnit | 'st';
+export type CsvUnit = WeightUnit | 'st' | 'grams';
 
 export const POUNDS_PER_STONE = 14;
 
@@ -9,6 +9,7 @@ const UNIT_SPELLINGS: [CsvUnit, RegExp][] = [
   ['kg', /^(kg|kilo|kilogram|kilogramme)s?\.?$/i],
   ['lb', /^(lb|pound)s?\.?$/i],
   ['st', /^(st|stone)s?\.?$/i],
+  ['grams', /^grams$/i],
 ];
 const NUMBER_AND_UNIT = /^([\d.,]+)\s*(\D*)$/;
 const STONES_AND_POUNDS = /^(\d+)\s*(st[a-z]*\.?|[\s:-])\s*(\d[\d.,]*)\s*(?:lbs?|pounds?)?$/i;
@@ -49,6 +50,9 @@ function parseSingleNumber(text: string, defaultUnitText: string): ParsedWeight 
   const unit = parseCsvUnit(unitText);
   if (value === null || (unitText !== '' && !unit)) {
     return { error: 'invalidWeight' };
+  }
+  if (unit === 'grams') {
+    return { value: value / 1000, unit: 'kg' };
   }
   if (unit !== 'st') {
     return { value, unit };

@@ -1,10 +1,8 @@
 import { parseDecimal } from '../numbers';
 import { type DateCandidate, isTimeOnly, parseCsvDate } from './parseCsvDate';
 import { type ParsedWeight, parseCsvWeight, POUNDS_PER_STONE } from './parseCsvWeight';
-import type { TableRow } from './readWeightTable';
+import { MAX_CELL_LENGTH, type TableRow } from './readWeightRows';
 
-/** No date, weight or name is longer, and the limit bounds the work of the patterns. */
-const MAX_CELL_LENGTH = 80;
 /** Cronometer appends the source, as in "Weight (Withings)". The last name is Apple Health's. */
 const WEIGHT_METRIC = /^(weight( \(.+\))?|body ?(weight|mass)|HKQuantityTypeIdentifierBodyMass)$/i;
 
@@ -24,7 +22,7 @@ export function parseReadings(rows: TableRow[]): Reading[] {
   const readings: Reading[] = [];
   // Garmin writes each date on a row of its own, and only times on the rows below it.
   let lastDateText = '';
-  for (const row of rows.filter(isWeightRow)) {
+  for (const row of rows.filter(isWeighIn)) {
     const dateCell = getCell(row, row.columns.date);
     const inheritsDate = isTimeOnly(dateCell);
     if (!inheritsDate) {
@@ -43,8 +41,11 @@ export function parseReadings(rows: TableRow[]): Reading[] {
   return readings;
 }
 
-function isWeightRow(row: TableRow): boolean {
-  return !row.columns.metric || WEIGHT_METRIC.test(getCell(row, row.columns.metric));
+/** Lose It also exports the entries that the user deleted. */
+function isWeighIn(row: TableRow): boolean {
+  const { deleted, metric } = row.columns;
+  const isDeleted = /^(true|yes|1)$/i.test(getCell(row, deleted));
+  return !isDeleted && (!metric || WEIGHT_METRIC.test(getCell(row, metric)));
 }
 
 function parseReading(row: TableRow, dateText: string, timeText: string): Reading {
@@ -55,7 +56,7 @@ function parseReading(row: TableRow, dateText: string, timeText: string): Readin
     rowText: cells.join(', ').slice(0, MAX_CELL_LENGTH),
     hasExtraColumns: hasExtraColumns(row),
     dateText,
-    dateCandidates: parseCsvDate(dateText, timeText),
+    dateCandidates: parseCsvDate(dateText, columns.utcOffset ? `${dateText} UTC` : timeText),
     weightText,
     weight: parseCsvWeight(weightText, getCell(row, columns.unit) || (columns.weight.unit ?? '')),
     person: getCell(row, columns.person),
@@ -84,5 +85,5 @@ function hasExtraColumns({ cells, columns }: TableRow): boolean {
 }
 
 function getCell({ cells }: TableRow, column: { index: number } | undefined): string {
-  return (column && cells[column.index]?.slice(0, MAX_CELL_LENGTH).normalize('NFKC')) ?? '';
+  return (column && cells[column.index]?.normalize('NFKC')) ?? '';
 }

@@ -4,7 +4,7 @@ import { type DatedWeight, MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../weight';
 import type { DateOrder } from './csvFormats';
 import { inferDateOrder, selectDate } from './inferDateOrder';
 import { parseReadings, type Reading } from './parseReadings';
-import { readWeightTable } from './readWeightTable';
+import { readWeightRows } from './readWeightRows';
 import type { SkippedRow, WeightCsvFailure, WeightCsvResult } from './weightCsvResult';
 
 /** Both limits fit ten years of a smart scale's wide rows at five readings a day. */
@@ -24,12 +24,13 @@ type TimedWeight = DatedWeight & { timestampMs: number };
 
 /** Reads the weights that another tracker or a spreadsheet saved as CSV. */
 export function parseWeightCsv(text: string, options: WeightCsvOptions = {}): WeightCsvResult {
-  const table = findTextFailure(text) ?? readWeightTable(text);
-  if (table.status === 'failed') {
-    return table;
+  const normalizedText = text.trimEnd().replace(/\r\n?/g, '\n');
+  const tableRows = findTextFailure(normalizedText) ?? readWeightRows(normalizedText);
+  if ('cause' in tableRows) {
+    return tableRows;
   }
 
-  const readings = parseReadings(table.rows);
+  const readings = parseReadings(tableRows);
   if (new Set(readings.map(reading => reading.person).filter(Boolean)).size > 1) {
     return { status: 'failed', cause: 'severalPeople' };
   }
@@ -54,16 +55,13 @@ export function parseWeightCsv(text: string, options: WeightCsvOptions = {}): We
 }
 
 function findTextFailure(text: string): WeightCsvFailure | null {
-  if (
-    text.length > MAX_WEIGHT_CSV_LENGTH ||
-    text.split(/\r\n?|\n/).length > MAX_WEIGHT_CSV_LINE_COUNT
-  ) {
+  if (text.length > MAX_WEIGHT_CSV_LENGTH || text.split('\n').length > MAX_WEIGHT_CSV_LINE_COUNT) {
     return { status: 'failed', cause: 'fileTooLarge' };
   }
   if (text.includes('\0')) {
     return { status: 'failed', cause: 'notUtf8Text' };
   }
-  return text.trim() === '' ? { status: 'failed', cause: 'emptyFile' } : null;
+  return text === '' ? { status: 'failed', cause: 'emptyFile' } : null;
 }
 
 function lacksOnlyUnit({ weight, dateCandidates, hasExtraColumns }: Reading): boolean {

@@ -20,6 +20,9 @@ it.each([
   '2024-09-25T23:30:00-08:00',
   '2024-09-25 00:30:00 +0800',
   '2024-09-25T00:00:00.000Z',
+  '2024. 9. 25.',
+  '1727258400',
+  '1727258400000',
 ])('reads the date "%s"', text => {
   expect(parseDates([text]).entries).toEqual([{ date: '2024-09-25', kg: 82 }]);
 });
@@ -37,7 +40,7 @@ it.each([
   expect(entries[0].date).toBe('2024-09-25');
 });
 
-it.each(['2023-02-29', '31/04/2024', '25 Sep', '45560', 'Average'])(
+it.each(['2023-02-29', '31/04/2024', '25 Sep', '25.09', '25 Okt 2024', '45560', 'Average'])(
   'skips the date "%s"',
   value => {
     expect(parseDates([value]).skippedRows).toEqual([
@@ -45,6 +48,16 @@ it.each(['2023-02-29', '31/04/2024', '25 Sep', '45560', 'Average'])(
     ]);
   },
 );
+
+it("reads Samsung Health's times as UTC", () => {
+  const text = 'start_time,weight,time_offset\n2024-09-24 22:30:00.000,82,UTC+0200';
+
+  expect(parseWeightCsv(text, { unit: 'kg' }).entries[0].date).toBe('2024-09-25');
+});
+
+it('reads the year 99 as 1999', () => {
+  expect(parseDates(['25-Sep-99']).entries[0].date).toBe('1999-09-25');
+});
 
 it('skips a date after today', () => {
   const { skippedRows } = parseDates(['2024-01-05', '2024-01-06'], { today: '2024-01-05' });

@@ -30,6 +30,10 @@ it.each([
     "Apple Health's record type",
     'type,startDate,unit,value\nHKQuantityTypeIdentifierBodyMass,2024-01-05 07:00:00 +0100,kg,82.5',
   ],
+  ["Google Fit's columns", 'Date,Max weight (kg),Average weight (kg)\n2024-01-05,83,82.5'],
+  ['an average beside the weight', 'Date,Average weight (kg),kg\n2024-01-05,83,82.5'],
+  ["Lose It's deleted entries", 'Date,kg,Deleted\n2024-01-05,82.5,false\n2024-01-06,28.5,true'],
+  ['another table above', 'Date,Calories In\n2024-01-06,350\n\nDate,kg\n2024-01-05,82.5'],
   ['a type beside the weight', 'Date,Type,Weight (kg)\n2024-01-05,Manual,82.5'],
 ])('reads a file with %s', (_, text) => {
   expect(parseWeightCsv(text)).toEqual({
@@ -53,6 +57,8 @@ it.each([
   ['fileTooLarge', 'x\n'.repeat(25_001)],
   ['notUtf8Text', Buffer.from('Date,kg\n2024-01-05,82', 'utf16le').toString()],
   ['noDateColumn', '2024-01-05,82.5'],
+  ['noDateColumn', 'x'.repeat(5_000_000)],
+  ['noDateColumn', ','.repeat(5_000_000)],
   ['noWeightColumn', 'Date,Goal weight\n2024-01-05,75'],
   ['severalPeople', 'Date,User,kg\n2024-01-05,Ana,62\n2024-01-06,Ben,82'],
   ['severalPeople', 'Date,Weight,Weight\n2024-01-05,62,82'],
@@ -62,6 +68,10 @@ it.each([
   ['noValidRows', 'Date,Weight\n'],
 ])('fails with the cause %s', (cause, text) => {
   expect(parseWeightCsv(text)).toMatchObject({ status: 'failed', cause });
+});
+
+it('reads a file of 25,000 lines that ends in a line break', () => {
+  expect(parseWeightCsv(`Date,kg\n${'2024-01-05,82\n'.repeat(24_999)}`).status).toBe('parsed');
 });
 
 it('names the line of an unclosed quote', () => {

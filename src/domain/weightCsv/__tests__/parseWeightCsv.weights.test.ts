@@ -10,6 +10,7 @@ it.each([
   ['Weight (kg)', '172 lbs'],
   ['Weight;Unit', '172;Pounds'],
   ['Weight', '78,018kg'],
+  ['weight grams', '78018'],
   ['Weight', '12 st 4 lb'],
   ['Weight', '12st4'],
   ['Weight (st lb)', '12:4'],

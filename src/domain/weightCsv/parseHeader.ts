@@ -22,36 +22,44 @@ export interface Columns {
   unit: Column | undefined;
   person: Column | undefined;
   note: Column | undefined;
+  deleted: Column | undefined;
+  /** Set if the times in `date` are in UTC without being marked so. */
+  utcOffset: Column | undefined;
   /** Set if `weight` also holds other measurements. It names the one in each row. */
   metric: Column | undefined;
 }
 
-export type HeaderError = 'noDateColumn' | 'noWeightColumn' | 'severalPeople' | 'workoutLog';
+export type Header =
+  Columns | { date: Column; error: 'noWeightColumn' | 'severalPeople' | 'workoutLog' };
 
-export type Header = Columns | { error: HeaderError };
-
-/** Reads `cells` as a header. Names must match whole, so "Goal weight" is not the weight. */
-export function findColumns(cells: string[]): Header {
+/**
+ * Returns null unless `cells` name a date column. Names must match whole, so "Goal weight" is not
+ * the weight.
+ */
+export function parseHeader(cells: string[]): Header | null {
   const columns = cells.map(parseColumn);
   const filterByName = (names: string[]) =>
     names.flatMap(name => columns.filter(column => column.name === name));
 
   const [date] = filterByName(HEADER_NAMES.date).filter(column => !column.unit);
+  if (!date) {
+    return null;
+  }
   const namedWeights = filterByName(HEADER_NAMES.weight).filter(({ name, unit }) => name || unit);
   const metric = namedWeights.length === 0 ? filterByName(HEADER_NAMES.metric)[0] : undefined;
   const weights = metric ? filterByName(HEADER_NAMES.value) : namedWeights;
   const [firstWeight] = weights;
-  if (!date || !firstWeight) {
-    return { error: date ? 'noWeightColumn' : 'noDateColumn' };
+  if (!firstWeight) {
+    return { date, error: 'noWeightColumn' };
   }
   if (filterByName(HEADER_NAMES.repetitions).length > 0 && !firstWeight.name.startsWith('body')) {
-    return { error: 'workoutLog' };
+    return { date, error: 'workoutLog' };
   }
 
   const sameNameColumns = weights.filter(column => column.name === firstWeight.name);
   const weight = sameNameColumns.find(column => column.unit === 'kg') ?? firstWeight;
   if (sameNameColumns.some(column => column !== weight && column.unit === weight.unit)) {
-    return { error: 'severalPeople' };
+    return { date, error: 'severalPeople' };
   }
   return {
     count: cells.length,
@@ -62,6 +70,8 @@ export function findColumns(cells: string[]): Header {
     unit: filterByName(HEADER_NAMES.unit)[0],
     person: filterByName(HEADER_NAMES.person)[0],
     note: filterByName(HEADER_NAMES.note)[0],
+    deleted: filterByName(HEADER_NAMES.deleted)[0],
+    utcOffset: filterByName(HEADER_NAMES.utcOffset)[0],
     metric,
   };
 }
