@@ -87,7 +87,7 @@ it('says so when the file adds nothing', async () => {
 it('names a missing column', async () => {
   await pickCsv('Date,Steps\n2027-01-05,8000');
 
-  expect(await screen.findByText(/^It has no weight column/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^No column is named “Weight”/)).toBeOnTheScreen();
 });
 
 it('states the limits for a file that is too large', async () => {
