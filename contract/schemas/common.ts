@@ -30,10 +30,11 @@ export const dateSchema = z
   .date()
   .refine(date => date >= '1970', 'must be in 1970 or later');
 
+// A pipe stops at the length error. The pattern would overflow the stack on several megabytes.
 const receiptFieldSchema = z
   .string()
-  .max(MAX_RECEIPT_FIELD_LENGTH)
-  .regex(/^[!-~]+$/, 'must be printable ASCII');
+  .max(MAX_RECEIPT_FIELD_LENGTH, `must have at most ${MAX_RECEIPT_FIELD_LENGTH} characters`)
+  .pipe(z.string().regex(/^[!-~]+$/, 'must be printable ASCII'));
 
 export const receiptSchema: Schema<StoreReceipt | null> = z
   .discriminatedUnion('store', [

@@ -83,15 +83,28 @@ it('sends no code to an SMTP server without TLS by default', async () => {
   expect(smtp.mails).toEqual([]);
 });
 
-it('validates a photo of several megabytes without regexp optimization', async () => {
-  const { api } = await startBundle({}, ['--no-regexp-optimization']);
-  const jpegBase64 = Buffer.alloc(5_242_881, 'ffd8ff', 'hex').toString('base64');
+// V8 stops optimizing regexps in a long-running process, and they then need far more stack.
+describe('without regexp optimization', () => {
+  async function getErrorMessage(body) {
+    const { api } = await startBundle({}, ['--no-regexp-optimization']);
+    return (await api.post('/v1/analyse-meal').send(body)).body.error.message;
+  }
 
-  const response = await api.post('/v1/analyse-meal').send({ jpegBase64 });
+  it('validates a photo of several megabytes', async () => {
+    const jpegBase64 = Buffer.alloc(5_242_881, 'ffd8ff', 'hex').toString('base64');
 
-  expect(response.body.error.message).toBe(
-    'jpegBase64 must hold at most 5242880 bytes, got 5242881',
-  );
+    expect(await getErrorMessage({ jpegBase64 })).toBe(
+      'jpegBase64 must hold at most 5242880 bytes, got 5242881',
+    );
+  });
+
+  it('validates a receipt of several megabytes', async () => {
+    const receipt = { store: 'google', purchaseToken: 'a'.repeat(7_000_000) };
+
+    expect(await getErrorMessage({ jpegBase64: '/9j/', receipt })).toBe(
+      'receipt.purchaseToken: must have at most 16384 characters',
+    );
+  });
 });
 
 it('exits with code 0 on SIGTERM', async () => {
