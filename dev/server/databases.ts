@@ -4,6 +4,7 @@ import { getDatabaseUrl } from './databaseUrl';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
 const UNKNOWN_DATABASE_CODE = '3D000';
+const TIMEOUT_MS = 30_000;
 
 function getQuotedName(databaseUrl: string): string {
   return escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
@@ -16,7 +17,7 @@ function buildDatabaseUrl(databaseName: string): string {
 }
 
 export async function runStatement(databaseUrl: string, sql: string): Promise<void> {
-  const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5000 });
+  const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: TIMEOUT_MS });
   await client.connect();
   try {
     await client.query(sql);
@@ -48,6 +49,17 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   return buildDatabaseUrl(databaseName);
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenanceStatement(`DROP DATABASE ${getQuotedName(databaseUrl)} WITH (FORCE)`);
+/** Ends the current role's connections to the database, and waits until they have closed. */
+export function terminateConnections(databaseUrl: string): Promise<void> {
+  return runStatement(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid, ${TIMEOUT_MS}) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+  );
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  // `WITH (FORCE)` is denied to an ordinary role whenever autovacuum is running in the database.
+  await terminateConnections(databaseUrl);
+  await runMaintenanceStatement(`DROP DATABASE ${getQuotedName(databaseUrl)}`);
 }

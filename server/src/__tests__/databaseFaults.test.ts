@@ -1,23 +1,14 @@
-import { runStatement } from '../../../dev/server/databases';
+import { terminateConnections } from '../../../dev/server/databases';
 import { runInTransaction } from '../db/runInTransaction';
 import { getLeaderboard, seedChallenge } from '../test-utils/challengeRequests';
 import { startTestApp } from '../test-utils/startTestApp';
 import { getTestDatabaseUrl } from '../test-utils/testDatabase';
 
-/** Ends the connections to this test file's database, and waits until they are gone. */
-function terminateConnections() {
-  return runStatement(
-    getTestDatabaseUrl(),
-    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
-  );
-}
-
 it('recovers after losing its idle connections', async () => {
   const app = await startTestApp();
   const [challenge, maya] = await seedChallenge(app, ['Maya', 'Jonas']);
 
-  await terminateConnections();
+  await terminateConnections(getTestDatabaseUrl());
 
   expect((await getLeaderboard(maya, challenge)).participants).toHaveLength(2);
 });
@@ -27,7 +18,7 @@ it('recovers without a partial write after losing a connection inside a transact
 
   const transaction = runInTransaction(app.pool, async client => {
     await client.query("INSERT INTO users (email) VALUES ('maya@example.com')");
-    await terminateConnections();
+    await terminateConnections(getTestDatabaseUrl());
   });
 
   await expect(transaction).rejects.toThrow();
