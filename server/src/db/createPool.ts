@@ -2,19 +2,23 @@ import { Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 import { describeError } from '../http/logging';
 
-const TIMEOUT_MS = 5000;
+const DEFAULT_TIMEOUT_MS = 5000;
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): Pool {
   // By default pg turns a DATE into midnight in the server's time zone, which shifts it in JSON.
   const typeOverrides = new TypeOverrides();
   typeOverrides.setTypeParser(types.builtins.DATE, date => date);
 
   const pool = new Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: TIMEOUT_MS,
-    statement_timeout: TIMEOUT_MS,
+    connectionTimeoutMillis: timeoutMs,
+    statement_timeout: timeoutMs,
     // Ends a query whose connection went silent, which PostgreSQL's own timeout cannot report.
-    query_timeout: 2 * TIMEOUT_MS,
+    query_timeout: 2 * timeoutMs,
     types: typeOverrides,
   });
 

@@ -6,10 +6,17 @@ import { createExpiringCache, type ExpiringValue } from '../utils/expiringCache'
 import { fetchAccessToken, type ServiceAccount } from './googleAccessToken';
 import { isPremiumProduct } from './isPremiumProduct';
 
-const PUBLISHER_API_URL = 'https://androidpublisher.googleapis.com';
+export interface PublisherApi {
+  url: string;
+  timeoutMs: number;
+}
+
+const DEFAULT_PUBLISHER_API: PublisherApi = {
+  url: 'https://androidpublisher.googleapis.com',
+  // With the model's 25 seconds, this stays within the app's 30.
+  timeoutMs: 4000,
+};
 const TOKENS_PATH = `/androidpublisher/v3/applications/${APP_ID}/purchases/subscriptionsv2/tokens`;
-/** With the model's 25 seconds, this stays within the app's 30. */
-const TIMEOUT_MS = 4000;
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 /** A cancelled subscription lasts until its paid period ends. */
 const ENTITLED_STATES = [
@@ -35,17 +42,17 @@ function getPremiumExpiryMs({ subscriptionState, lineItems }: Subscription): num
 export function createGoogleVerifier(
   serviceAccount: ServiceAccount,
   clock: Clock,
-  apiUrl = PUBLISHER_API_URL,
+  { url, timeoutMs } = DEFAULT_PUBLISHER_API,
 ): (purchaseToken: string) => Promise<string | null> {
   const accessTokens = createExpiringCache<string>(clock);
   const subscriptionIds = createExpiringCache<string | null>(clock);
 
   async function fetchSubscription(purchaseToken: string): Promise<Subscription | null> {
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
+    const signal = AbortSignal.timeout(timeoutMs);
     const accessToken = await accessTokens.getValue(serviceAccount.client_email, () =>
       fetchAccessToken(serviceAccount, clock.getNowMs(), signal),
     );
-    const response = await fetch(`${apiUrl}${TOKENS_PATH}/${encodeURIComponent(purchaseToken)}`, {
+    const response = await fetch(`${url}${TOKENS_PATH}/${encodeURIComponent(purchaseToken)}`, {
       headers: { Authorization: `Bearer ${accessToken}` },
       signal,
     });

@@ -3,7 +3,7 @@ import type { StoreReceipt } from '../../../contract/premium';
 import type { Clock } from '../utils/clock';
 import { verifyAppleReceipt } from './appleReceipts';
 import type { ServiceAccount } from './googleAccessToken';
-import { createGoogleVerifier } from './googleReceipts';
+import { createGoogleVerifier, type PublisherApi } from './googleReceipts';
 
 export interface ReceiptVerifier {
   /**
@@ -17,15 +17,15 @@ export interface ReceiptVerifier {
 export interface StoreCredentials {
   appleRootCertificate?: X509Certificate;
   googleServiceAccount?: ServiceAccount;
-  googleApiUrl?: string;
+  publisherApi?: PublisherApi;
 }
 
 export function createReceiptVerifier(
-  { appleRootCertificate, googleServiceAccount, googleApiUrl }: StoreCredentials,
+  { appleRootCertificate, googleServiceAccount, publisherApi }: StoreCredentials,
   clock: Clock,
 ): ReceiptVerifier {
   const verifyGoogleToken =
-    googleServiceAccount && createGoogleVerifier(googleServiceAccount, clock, googleApiUrl);
+    googleServiceAccount && createGoogleVerifier(googleServiceAccount, clock, publisherApi);
 
   return {
     async verifyReceipt(receipt) {

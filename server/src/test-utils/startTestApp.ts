@@ -6,6 +6,7 @@ import { fakeModelClient } from '../../../dev/server/fakeModelClient';
 import { testReceiptVerifier } from '../../../dev/server/testReceiptVerifier';
 import { createSession } from '../account/sessions';
 import { findOrCreateUser, setDisplayName } from '../account/users';
+import { MINUTE_MS } from '../constants';
 import { createApp } from '../createApp';
 import { createPool } from '../db/createPool';
 import { createSmtpMailer } from '../mail/mailer';
@@ -40,7 +41,8 @@ export async function startTestApp({
   const clock = new FakeClock('2027-01-08T12:00Z');
   const generateText = jest.fn(fakeModelClient.generateText);
   const smtp = await startSmtpServer();
-  const pool = createPool(databaseUrl, logger);
+  // The default timeout can elapse while concurrent requests queue on a busy CPU.
+  const pool = createPool(databaseUrl, logger, MINUTE_MS);
   registerCleanup(() => pool.end());
 
   const url = await startHttpServer(

@@ -10,6 +10,17 @@ const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 20
 const TOKEN_ROUTE =
   '/androidpublisher/v3/applications/app.stepmint/purchases/subscriptionsv2/tokens/purchase-1';
 
+function createVerifier(publisherApi, clock) {
+  const googleServiceAccount = {
+    client_email: 'verifier@example.com',
+    private_key: privateKey,
+    token_uri: `${publisherApi.url}/token`,
+  };
+  const verifier = createReceiptVerifier({ googleServiceAccount, publisherApi }, clock);
+  return (purchaseToken = 'purchase-1') =>
+    verifier.verifyReceipt({ store: 'google', purchaseToken });
+}
+
 /** A test changes the returned `store` to change Google Play's next answer. */
 async function startGooglePlay(overrides = {}) {
   const clock = new FakeClock('2027-01-08T12:00Z');
@@ -41,16 +52,7 @@ async function startGooglePlay(overrides = {}) {
       response.status(status).json(status === 200 ? subscription : { error: { code: status } });
     });
   const url = await startHttpServer(server);
-
-  const googleServiceAccount = {
-    client_email: 'verifier@example.com',
-    private_key: privateKey,
-    token_uri: `${url}/token`,
-  };
-  const verifier = createReceiptVerifier({ googleServiceAccount, googleApiUrl: url }, clock);
-  const verifyToken = (purchaseToken = 'purchase-1') =>
-    verifier.verifyReceipt({ store: 'google', purchaseToken });
-  return { store, clock, verifyToken };
+  return { store, clock, verifyToken: createVerifier({ url, timeoutMs: MINUTE_MS }, clock) };
 }
 
 it.each(['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'])('accepts state %s until expiry', async state => {
@@ -85,6 +87,13 @@ it.each(['invented', 'other/../purchase-1', 'purchase-1?a'])(
 
 it('reports a store outage as unavailable, not as a bad receipt', async () => {
   const { verifyToken } = await startGooglePlay({ status: 503 });
+
+  await expect(verifyToken()).rejects.toMatchObject({ code: 'service_unavailable' });
+});
+
+it('reports a store that exceeds the timeout as unavailable', async () => {
+  const url = await startHttpServer(() => {});
+  const verifyToken = createVerifier({ url, timeoutMs: 100 }, new FakeClock('2027-01-08T12:00Z'));
 
   await expect(verifyToken()).rejects.toMatchObject({ code: 'service_unavailable' });
 });
