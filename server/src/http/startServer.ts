@@ -15,8 +15,16 @@ export async function startServer(
   listener: RequestListener,
   { host, port }: { host: string; port: number },
 ): Promise<RunningServer> {
-  const server = createServer(listener).listen(port, host);
-  await once(server, 'listening');
+  const server = createServer((request, response) => {
+    // After `close`, a keep-alive connection that was not idle would accept further requests.
+    response.on('finish', () => {
+      if (!server.listening) {
+        server.closeIdleConnections();
+      }
+    });
+    listener(request, response);
+  });
+  await once(server.listen(port, host), 'listening');
 
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
