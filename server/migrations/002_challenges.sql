@@ -5,7 +5,9 @@ CREATE TABLE challenges (
   name text NOT NULL,
   start_date date NOT NULL,
   end_date date NOT NULL CHECK (end_date >= start_date),
-  invite_code text NOT NULL UNIQUE
+  invite_code text NOT NULL UNIQUE,
+  -- Set with final_rank when someone leaves a final challenge, so that its result does not change.
+  final_participant_count integer
 );
 
 -- Free space in each page lets an upload rewrite a row without touching the indexes.
@@ -17,6 +19,7 @@ CREATE TABLE participants (
   -- Step counts keyed by the participant's local date.
   daily_steps jsonb NOT NULL DEFAULT '{}',
   updated_at timestamptz,
+  final_rank integer,
   PRIMARY KEY (challenge_id, user_id)
 ) WITH (fillfactor = 80);
 
