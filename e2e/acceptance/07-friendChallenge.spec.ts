@@ -1,4 +1,5 @@
 import { expect, type Page, test } from '@playwright/test';
+import { getServerDateAtNoon } from '../support/getServerDateAtNoon';
 import { openApp, pressButton, walkSteps } from '../support/phone';
 import { signUpOnServer } from '../support/signUpOnServer';
 
@@ -16,7 +17,7 @@ test('a friend joins by link, and both see two participants and updated totals',
   page: alex,
   browser,
 }) => {
-  const serverParameters = { api: 'server', now: new Date().toISOString() };
+  const serverParameters = { api: 'server', now: getServerDateAtNoon() };
   await openApp(alex, serverParameters);
   await pressButton(alex, 'Challenges');
   await signUpOnServer(alex, 'Alex');

@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 import { captureState } from '../support/captureState';
+import { getServerDateAtNoon } from '../support/getServerDateAtNoon';
 import { openApp, pressButton } from '../support/phone';
 import { getMailedCode, signUpOnServer } from '../support/signUpOnServer';
 import { API_URL } from '../support/urls';
@@ -22,7 +23,7 @@ for (const [path, heading, stateName] of [
 }
 
 test('the page of a shared invite link', async ({ page }) => {
-  await openApp(page, { api: 'server', now: new Date().toISOString() });
+  await openApp(page, { api: 'server', now: getServerDateAtNoon() });
   await pressButton(page, 'Challenges');
   await signUpOnServer(page, 'Maya');
   await pressButton(page, 'Create challenge');
