@@ -60,7 +60,7 @@ export class FakeAccountClient extends FakeClient implements AccountClient {
       }
       const user = this.backend.getUserByToken(token);
       for (const challenge of this.backend.listChallengesOfUser(user.id)) {
-        this.backend.deleteParticipant(challenge, user.id);
+        this.backend.deleteParticipant(challenge, user.id, this.clock.getNowMs());
       }
       delete this.backend.state.usersById[user.id];
     });

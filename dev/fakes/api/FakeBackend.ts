@@ -1,5 +1,11 @@
 import type { Account } from '../../../contract/account';
-import type { ChallengeDraft, DailySteps } from '../../../contract/challenges';
+import { isResultFinal } from '../../../contract/challengeDates';
+import {
+  type ChallengeDraft,
+  type DailySteps,
+  type Leaderboard,
+  rankParticipants,
+} from '../../../contract/challenges';
 import { generateInviteCode } from '../../../contract/inviteCodes';
 import { ApiError } from '../../../src/api/apiError';
 import type { Unsubscribe } from '../../../src/platform/subscription';
@@ -9,6 +15,7 @@ interface StoredParticipant {
   userId: string;
   dailySteps: DailySteps;
   updatedAtMs: number | null;
+  finalRank?: number;
 }
 
 export interface StoredChallenge extends ChallengeDraft {
@@ -16,6 +23,7 @@ export interface StoredChallenge extends ChallengeDraft {
   inviteCode: string;
   /** In joining order. The first is the owner. */
   participants: StoredParticipant[];
+  finalParticipantCount?: number;
 }
 
 interface ChallengeSeed extends ChallengeDraft {
@@ -91,7 +99,34 @@ export class FakeBackend {
     );
   }
 
-  deleteParticipant(challenge: StoredChallenge, userId: string): void {
+  getLeaderboard(
+    { participants, finalParticipantCount, ...challenge }: StoredChallenge,
+    nowMs: number,
+  ): Leaderboard {
+    return {
+      ...challenge,
+      ownerId: participants[0]?.userId ?? '',
+      isFinal: isResultFinal(challenge.endDate, nowMs),
+      participantCount: finalParticipantCount ?? participants.length,
+      participants: rankParticipants(
+        participants.map(entry => ({ ...entry, displayName: this.getDisplayName(entry.userId) })),
+      ),
+    };
+  }
+
+  getDisplayName(userId: string): string {
+    return this.state.usersById[userId]?.displayName ?? '';
+  }
+
+  /** A final result keeps its ranks and participant count. */
+  deleteParticipant(challenge: StoredChallenge, userId: string, nowMs: number): void {
+    const result = this.getLeaderboard(challenge, nowMs);
+    if (result.isFinal) {
+      challenge.finalParticipantCount = result.participantCount;
+      for (const stored of challenge.participants) {
+        stored.finalRank = result.participants.find(entry => entry.userId === stored.userId)?.rank;
+      }
+    }
     challenge.participants = challenge.participants.filter(entry => entry.userId !== userId);
     if (challenge.participants.length === 0) {
       delete this.state.challengesById[challenge.id];

@@ -6,7 +6,6 @@ import {
 } from '../../../contract/challengeDates';
 import {
   MAX_PARTICIPANT_COUNT,
-  rankParticipants,
   summarizeLeaderboard,
   type Challenge,
   type DailySteps,
@@ -24,10 +23,6 @@ function requireDisplayName(user: Account): void {
   if (user.displayName === null) {
     throw new ApiError('display_name_required');
   }
-}
-
-function getOwnerId(challenge: StoredChallenge): string {
-  return challenge.participants[0]?.userId ?? '';
 }
 
 function findParticipant(challenge: StoredChallenge, user: Account) {
@@ -66,7 +61,7 @@ export class FakeChallengesClient extends FakeClient implements ChallengesClient
         name: challenge.name,
         startDate: challenge.startDate,
         endDate: challenge.endDate,
-        ownerName: this.getDisplayName(getOwnerId(challenge)),
+        ownerName: this.backend.getDisplayName(this.toLeaderboard(challenge).ownerId),
         participantCount: challenge.participants.length,
         isParticipant: findParticipant(challenge, user) !== undefined,
       };
@@ -88,18 +83,23 @@ export class FakeChallengesClient extends FakeClient implements ChallengesClient
   }
 
   leaveChallenge(challengeId: string): Promise<void> {
-    return this.handleUserRequest('leaveChallenge', { challengeId }, user =>
-      this.backend.deleteParticipant(this.getJoinedChallenge(challengeId, user), user.id),
-    );
+    return this.handleUserRequest('leaveChallenge', { challengeId }, user => {
+      const challenge = this.getJoinedChallenge(challengeId, user);
+      this.backend.deleteParticipant(challenge, user.id, this.clock.getNowMs());
+    });
   }
 
   removeParticipant(challengeId: string, userId: string): Promise<void> {
     return this.handleUserRequest('removeParticipant', { challengeId, userId }, user => {
       const challenge = this.getJoinedChallenge(challengeId, user);
-      if (getOwnerId(challenge) !== user.id) {
+      const { ownerId, isFinal } = this.toLeaderboard(challenge);
+      if (ownerId !== user.id) {
         throw new ApiError('not_owner');
       }
-      this.backend.deleteParticipant(challenge, userId);
+      if (isFinal) {
+        throw new ApiError('challenge_final');
+      }
+      this.backend.deleteParticipant(challenge, userId, this.clock.getNowMs());
     });
   }
 
@@ -142,22 +142,7 @@ export class FakeChallengesClient extends FakeClient implements ChallengesClient
     return challenge;
   }
 
-  private getDisplayName(userId: string): string {
-    return this.backend.state.usersById[userId]?.displayName ?? '';
-  }
-
   private toLeaderboard(challenge: StoredChallenge): Leaderboard {
-    return {
-      ...challenge,
-      ownerId: getOwnerId(challenge),
-      isFinal: isResultFinal(challenge.endDate, this.clock.getNowMs()),
-      participantCount: challenge.participants.length,
-      participants: rankParticipants(
-        challenge.participants.map(participant => ({
-          ...participant,
-          displayName: this.getDisplayName(participant.userId),
-        })),
-      ),
-    };
+    return this.backend.getLeaderboard(challenge, this.clock.getNowMs());
   }
 }

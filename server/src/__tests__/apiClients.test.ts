@@ -12,6 +12,7 @@ import { JPEG_BASE64, startTestApp } from '../test-utils/startTestApp';
 async function startRealBackend() {
   const { url, clock, smtp } = await startTestApp();
   return {
+    clock,
     createClients: tokenStorage => createApiClients({ baseUrl: url, tokenStorage, clock }),
     getLatestCode: smtp.getLatestCode,
   };
@@ -24,6 +25,7 @@ function startFakeBackend() {
     networkStatus: new FakeNetworkStatus(),
   };
   return {
+    clock: options.clock,
     createClients: tokenStorage => createFakeApiClients({ ...options, tokenStorage }),
     getLatestCode: () => options.backend.state.sentCodes[0].code,
   };
@@ -85,6 +87,28 @@ describe.each([
     expect(await api.challenges.listChallenges()).toMatchObject([
       { ...DRAFT, participants: [{ displayName: 'Maya' }] },
     ]);
+  });
+
+  it('keeps a final result after the winner leaves', async () => {
+    const { challenge, friendApi } = await createSharedChallenge();
+    await friendApi.challenges.uploadDailySteps({ '2027-01-08': 4200 });
+    backend.clock.setNow('2027-01-16T12:00Z');
+
+    await friendApi.challenges.leaveChallenge(challenge.id);
+
+    expect(await api.challenges.getLeaderboard(challenge.id)).toMatchObject({
+      participantCount: 2,
+      participants: [{ displayName: 'Maya', rank: 2 }],
+    });
+  });
+
+  it('rejects a removal from a final result', async () => {
+    const { challenge, friend } = await createSharedChallenge();
+    backend.clock.setNow('2027-01-16T12:00Z');
+
+    const request = api.challenges.removeParticipant(challenge.id, friend.id);
+
+    await expect(request).rejects.toMatchObject({ code: 'challenge_final' });
   });
 
   it('rejects a code that was never sent', async () => {
