@@ -26,6 +26,7 @@ interface Props {
 export function ExercisePhotoFailure({ errorCode, onRetry, onDiscardPhoto, onClose }: Props) {
   const { t } = useTranslation();
   const cause = getFailureCause(errorCode);
+  const isRetryable = errorCode !== undefined;
   const title = t(`activity.photo.failures.${cause}.title`);
   useAnnouncement(title);
 
@@ -36,10 +37,13 @@ export function ExercisePhotoFailure({ errorCode, onRetry, onDiscardPhoto, onClo
         title={title}
         message={t(`activity.photo.failures.${cause}.message`)}
       />
-      {cause === 'unreadable' ? (
-        <Button label={t('activity.photo.tryAnother')} onPress={onDiscardPhoto} />
-      ) : (
-        <Button label={t('common.retry')} onPress={onRetry} />
+      {isRetryable && <Button label={t('common.retry')} onPress={onRetry} />}
+      {cause === 'unreadable' && (
+        <Button
+          label={t('activity.photo.tryAnother')}
+          variant={isRetryable ? 'secondary' : 'primary'}
+          onPress={onDiscardPhoto}
+        />
       )}
       <Button label={t('activity.photo.enterManually')} variant="secondary" onPress={onClose} />
     </>

@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { AnalysedExercise } from '../../../contract/analysis';
@@ -24,24 +24,25 @@ interface Props {
 export function ExercisePhotoSheet({ onConfirm, onClose }: Props) {
   const { t } = useTranslation();
   const { pickPhoto, pickFailure } = usePhotoPicker();
-  const [analysePhoto, analysis] = useAnalyseExercisePhotoMutation();
-  const [jpegBase64, setJpegBase64] = useState<string | null>(null);
+  const [sendPhoto, analysis] = useAnalyseExercisePhotoMutation();
+  const requestRef = useRef<{ abort: () => void }>(null);
+  const sentJpegBase64 = analysis.originalArgs;
+
+  useEffect(() => () => requestRef.current?.abort(), []);
+
+  function analysePhoto(jpegBase64: string) {
+    requestRef.current = sendPhoto(jpegBase64);
+  }
 
   async function pickAndAnalysePhoto(origin: PhotoOrigin) {
-    const pickedJpegBase64 = await pickPhoto(origin);
-    if (pickedJpegBase64 !== null) {
-      setJpegBase64(pickedJpegBase64);
-      analysePhoto(pickedJpegBase64);
+    const jpegBase64 = await pickPhoto(origin);
+    if (jpegBase64 !== null) {
+      analysePhoto(jpegBase64);
     }
   }
 
-  function discardPhoto() {
-    setJpegBase64(null);
-    analysis.reset();
-  }
-
   function renderStep() {
-    if (jpegBase64 === null) {
+    if (sentJpegBase64 === undefined) {
       return (
         <>
           {pickFailure ? (
@@ -72,7 +73,7 @@ export function ExercisePhotoSheet({ onConfirm, onClose }: Props) {
         <ExerciseSuggestion
           suggestion={analysis.data}
           onConfirm={onConfirm}
-          onDiscardPhoto={discardPhoto}
+          onDiscardPhoto={analysis.reset}
         />
       );
     }
@@ -80,8 +81,8 @@ export function ExercisePhotoSheet({ onConfirm, onClose }: Props) {
       return (
         <ExercisePhotoFailure
           errorCode={analysis.error?.code}
-          onRetry={() => analysePhoto(jpegBase64)}
-          onDiscardPhoto={discardPhoto}
+          onRetry={() => analysePhoto(sentJpegBase64)}
+          onDiscardPhoto={analysis.reset}
           onClose={onClose}
         />
       );

@@ -1,3 +1,4 @@
+import type { AnalysedExercise } from '../../../contract/analysis';
 import { deleteWorkout, upsertWorkouts } from '../../db/workouts';
 import type { LocalDate } from '../../domain/dates';
 import type { Workout } from '../../domain/workouts';
@@ -51,6 +52,9 @@ export const {
 
 export const { useAnalyseExercisePhotoMutation } = externalApi.injectEndpoints({
   endpoints: build => ({
-    analyseExercisePhoto: build.mutation({ queryFn: toQueryFn(analyseExercisePhoto) }),
+    analyseExercisePhoto: build.mutation<AnalysedExercise | null, string>({
+      queryFn: (jpegBase64, api) =>
+        toQueryFn(analyseExercisePhoto)({ jpegBase64, signal: api.signal }, api),
+    }),
   }),
 });

@@ -75,6 +75,38 @@ it('analyses the same photo on Retry once the phone is online', async () => {
   expect(await screen.findByText('Run · 32 min')).toBeOnTheScreen();
 });
 
+it('offers Retry for the same photo after a timeout', async () => {
+  const { api } = await openPhotoSheet();
+  api.analysis.failureCode = 'timeout';
+  await pressButton('Take photo');
+  api.analysis.failureCode = null;
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Run · 32 min')).toBeOnTheScreen();
+});
+
+it('returns to the camera and gallery buttons for another photo', async () => {
+  await openPhotoSheet();
+  await pressButton('Take photo');
+
+  await pressButton('Try another photo');
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+it.each(['Cancel', 'Dismiss'])('aborts the request on %s', async buttonName => {
+  const { api } = await openPhotoSheet();
+  api.analysis.delayMs = 5000;
+  const analyseExercise = jest.spyOn(api.analysis, 'analyseExercise');
+  await pressButton('Take photo');
+
+  await pressButton(buttonName);
+
+  const [, signal] = analyseExercise.mock.lastCall;
+  expect(signal.aborted).toBe(true);
+});
+
 it('offers Settings when camera access is denied', async () => {
   const { photoPicker } = await openPhotoSheet();
   photoPicker.result = { status: 'denied' };
