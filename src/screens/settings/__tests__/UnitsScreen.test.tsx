@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestDependencies } from '../../../test-utils/createTestDependencies';
 import { pressButton, pressElement, startApp } from '../../../test-utils/renderApp';
 import { seedSteps } from '../../../test-utils/seedSteps';
+import { seedWeights } from '../../../test-utils/seedWeights';
 
 async function selectUnitOption(name) {
   await pressButton('Settings');
@@ -29,4 +30,16 @@ it('counts the weekly goal from the selected first day', async () => {
   await selectUnitOption('Sunday');
 
   expect(await screen.findByText('10 %')).toBeOnTheScreen();
+});
+
+it('previews the latest weight in the selected unit', async () => {
+  const dependencies = await createTestDependencies();
+  await seedWeights(dependencies, { '2027-01-01': 82, '2027-01-07': 80 });
+  await startApp(dependencies);
+  await pressButton('Settings');
+  await pressButton('Units');
+
+  await pressElement('radio', 'Pounds');
+
+  expect(await screen.findByText('Your last weigh-in was 176.4 lb')).toBeOnTheScreen();
 });
