@@ -46,6 +46,9 @@ test('Food with meals', async ({ page }) => {
   await pressButton(page, /^Spaghetti bolognese/);
   await captureWithText(page, 'Edit meal', 'meal-edit');
 
+  await pressButton(page, 'Edit macros');
+  await captureWithText(page, 'Edit meal', 'meal-edit-macros');
+
   await pressButton(page, 'Add item');
   await captureWithText(page, 'Recent', 'meal-add-item');
 
@@ -114,6 +117,12 @@ test('Add meal on the first day', async ({ page }) => {
   await page.getByLabel('Calories of Birthday cake').fill('6000');
   await pressButton(page, 'Save meal');
   await captureWithText(page, /^Enter a whole number/, 'meal-invalid');
+
+  await page.getByLabel('Calories of Birthday cake').fill('410');
+  await page.getByLabel('Protein in Birthday cake').fill('4,5');
+  await page.getByLabel('Carbs in Birthday cake').fill('58');
+  await page.getByLabel('Fat in Birthday cake').fill('18');
+  await captureWithText(page, '1,590 kcal left', 'meal-manual-macros');
 });
 
 test('Add meal by typing', async ({ page }) => {

@@ -12,9 +12,11 @@ export const ITEM_LIMITS = {
   kcal: { min: 0, max: MAX_ITEM_KCAL, decimalCount: 0 },
 } satisfies Record<string, NumberLimits>;
 
-const MACROS = ['proteinG', 'carbsG', 'fatG'] as const;
+export const MACROS = ['proteinG', 'carbsG', 'fatG'] as const;
 /** The Atwater general factors. */
 const KCAL_PER_GRAM = { proteinG: 4, carbsG: 4, fatG: 9 };
+
+export type Macro = (typeof MACROS)[number];
 
 export interface MealItem {
   name: string;

@@ -1,5 +1,5 @@
 import type { CandidateItem } from '../domain/meals';
-import { formatNumber } from './formatNumbers';
+import { formatKcal, formatNumber } from './formatNumbers';
 import { i18n } from '.';
 
 /** A name with a second capital letter, such as "Big Mac", or with a proper adjective. */
@@ -8,6 +8,13 @@ const PROPER_NAME =
 
 export function formatGrams(grams: number): string {
   return i18n.t('units.quantity', { value: formatNumber(grams), unit: i18n.t('units.g') });
+}
+
+/** "580 kcal left" or "100 kcal over". */
+export function formatKcalBalance(eatenKcal: number, kcalTarget: number): string {
+  return i18n.t(eatenKcal > kcalTarget ? 'food.kcalOver' : 'food.kcalLeft', {
+    kcal: formatKcal(Math.abs(kcalTarget - eatenKcal)),
+  });
 }
 
 /** "1 medium" or "150 g". Null for an item without an amount. */

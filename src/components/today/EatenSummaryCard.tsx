@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatKcal, formatNumber } from '../../i18n/formatNumbers';
+import { formatKcalBalance } from '../../i18n/formatMeals';
+import { formatNumber } from '../../i18n/formatNumbers';
 import { useProfile } from '../../store/hooks';
 import { Metric } from '../Metric';
 import { ProgressBar } from '../ProgressBar';
@@ -16,15 +17,12 @@ export function EatenSummaryCard({ eatenKcal }: Props) {
   const { kcalTarget } = useProfile();
 
   const kcal = eatenKcal ?? 0;
-  const balance = t(kcal > kcalTarget ? 'today.kcalOver' : 'today.kcalLeft', {
-    kcal: formatKcal(Math.abs(kcalTarget - kcal)),
-  });
 
   return (
     <SummaryCard
       title={t('today.eaten')}
       tint="food"
-      caption={eatenKcal === null ? t('today.noMeals') : balance}
+      caption={eatenKcal === null ? t('today.noMeals') : formatKcalBalance(kcal, kcalTarget)}
       onPress={() => navigation.navigate('Tabs', { screen: 'Food' })}
     >
       <Metric

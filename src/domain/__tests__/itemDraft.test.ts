@@ -1,5 +1,11 @@
 import { createTestItem } from '../../test-utils/meals';
-import { changeDraftGrams, changeDraftKcal, createItemDraft, parseDraft } from '../itemDraft';
+import {
+  changeDraftGrams,
+  changeDraftKcal,
+  changeDraftMacro,
+  createItemDraft,
+  parseDraft,
+} from '../itemDraft';
 
 const rice = createItemDraft(
   createTestItem({ grams: 200, kcal: 300, proteinG: 6, portionLabel: '1 cup' }),
@@ -12,6 +18,16 @@ describe('changing grams', () => {
 
   it('rescales the macros', () => {
     expect(parseDraft(changeDraftGrams(rice, '100'), '').proteinG).toBe(3);
+  });
+
+  it('shows a rescaled macro with one decimal', () => {
+    expect(changeDraftGrams(rice, '111').macroTexts.proteinG).toBe('3.3');
+  });
+
+  it('scales from a macro that the user corrected', () => {
+    const draft = changeDraftMacro(rice, 'proteinG', '10');
+
+    expect(parseDraft(changeDraftGrams(draft, '100'), '').proteinG).toBe(5);
   });
 
   it('drops the portion label', () => {
@@ -54,6 +70,18 @@ describe('parseDraft', () => {
 
   it.each(['5001', 'abc'])('refuses "%s" grams', gramsText => {
     expect(parseDraft(changeDraftGrams(rice, gramsText), '')).toBeNull();
+  });
+
+  it.each([
+    ['12,5', 12.5],
+    ['0', 0],
+    [' ', null],
+  ])('reads "%s" g of protein as %p', (text, expectedGrams) => {
+    expect(parseDraft(changeDraftMacro(rice, 'proteinG', text), '').proteinG).toBe(expectedGrams);
+  });
+
+  it.each(['5001', '-3', 'abc'])('refuses "%s" g of fat', text => {
+    expect(parseDraft(changeDraftMacro(rice, 'fatG', text), '')).toBeNull();
   });
 
   it('gives an unnamed item the default name', () => {

@@ -39,6 +39,4 @@ export const today = {
   logWeight: 'Log weight',
   eaten: 'Eaten',
   noMeals: 'No meals yet',
-  kcalLeft: '{{kcal}} left',
-  kcalOver: '{{kcal}} over',
 } as const;

@@ -14,8 +14,7 @@ import { Card } from '../../Card';
 import { GoalRing } from '../../GoalRing';
 import { Metric } from '../../Metric';
 import { ProgressBar } from '../../ProgressBar';
-
-const COLORS_BY_MACRO = { proteinG: 'primary', carbsG: 'achievement', fatG: 'weight' } as const;
+import { COLORS_BY_MACRO } from '../macroColors';
 
 interface Props {
   date: LocalDate;

@@ -13,7 +13,7 @@ interface Props extends Omit<ComponentProps<typeof InlineTextInput>, 'style'> {
   caption?: string;
   unit: string;
   isInvalid: boolean;
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A number field that is too narrow for a message. Its row shows the error. */

@@ -9,19 +9,19 @@ import {
   type ItemDraft,
   validateDraft,
 } from '../../../domain/itemDraft';
-import { ITEM_LIMITS } from '../../../domain/meals';
-import { formatLimits } from '../../../i18n/formatNumbers';
 import { sizes, spacing, textVariants } from '../../../theme';
 import { IconButton } from '../../IconButton';
 import { InlineTextInput } from '../InlineTextInput';
 import { AmountField } from './AmountField';
 import { ItemError } from './ItemError';
+import { MacroFields } from './MacroFields';
 
 interface Props {
   draft: ItemDraft;
   itemNumber: number;
   /** Puts the name on a line of its own. */
   isStacked: boolean;
+  areMacrosShown: boolean;
   /** Until then, empty calories are not marked. */
   areErrorsShown: boolean;
   onChange: (draft: ItemDraft) => void;
@@ -32,6 +32,7 @@ export function ItemFields({
   draft,
   itemNumber,
   isStacked,
+  areMacrosShown,
   areErrorsShown,
   onChange,
   onRemove,
@@ -40,7 +41,7 @@ export function ItemFields({
   const kcalInputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   const name = draft.name.trim() || t('food.review.unnamedItem', { number: itemNumber });
-  const { isGramsValid, isKcalValid } = validateDraft(draft);
+  const { isGramsValid, isKcalValid, invalidMacros } = validateDraft(draft);
   const hasKcalError = !isKcalValid && (areErrorsShown || draft.kcalText !== '');
 
   return (
@@ -90,19 +91,10 @@ export function ItemFields({
           />
         </View>
       </View>
-      {!isGramsValid && (
-        <ItemError
-          message={t('common.invalidDecimal', {
-            range: formatLimits(ITEM_LIMITS.grams, t('units.g')),
-          })}
-        />
-      )}
-      {hasKcalError && (
-        <ItemError
-          message={t('common.invalidInteger', {
-            range: formatLimits(ITEM_LIMITS.kcal, t('units.kcal')),
-          })}
-        />
+      {!isGramsValid && <ItemError unit="g" />}
+      {hasKcalError && <ItemError unit="kcal" />}
+      {(areMacrosShown || invalidMacros.length > 0) && (
+        <MacroFields draft={draft} itemName={name} onChange={onChange} />
       )}
     </View>
   );

@@ -1,10 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
-import { colors } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 import { ListCard } from '../../ListCard';
 import { ListRow } from '../../ListRow';
+import { TextLink } from '../../TextLink';
 import { AddItemSheet } from './AddItemSheet';
 import { ItemFields } from './ItemFields';
 import type { MealFormState } from './useMealForm';
@@ -34,18 +36,30 @@ export function ItemsCard({ form }: Props) {
             draft={draft}
             itemNumber={index + 1}
             isStacked={isStacked}
+            areMacrosShown={form.areMacrosShown}
             areErrorsShown={form.areErrorsShown}
             onChange={changedDraft => form.changeRow(id, changedDraft)}
             onRemove={() => form.removeRow(id)}
           />
         ))}
-        <ListRow
-          leading={<Plus size={20} color={colors.primary} />}
-          title={t('food.review.addItem')}
-          titleColor="primary"
-          trailing={false}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <View style={styles.actions}>
+          <View style={styles.addButton}>
+            <ListRow
+              leading={<Plus size={20} color={colors.primary} />}
+              title={t('food.review.addItem')}
+              titleColor="primary"
+              trailing={false}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          </View>
+          {!form.areMacrosShown && form.rows.length > 0 && (
+            <TextLink
+              label={t('food.review.editMacros')}
+              color="textSecondary"
+              onPress={form.showMacros}
+            />
+          )}
+        </View>
       </ListCard>
       {isSheetOpen && (
         <AddItemSheet
@@ -60,3 +74,13 @@ export function ItemsCard({ form }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+  },
+  addButton: { flexGrow: 1, flexBasis: 150 },
+});

@@ -17,6 +17,7 @@ import { ScreenHeader } from '../../ScreenHeader';
 import { DeleteMealButton } from '../DeleteMealButton';
 import { MealPhoto } from '../MealPhoto';
 import { useMealUndo } from '../useMealUndo';
+import { DayBalanceCard } from './DayBalanceCard';
 import { ItemsCard } from './ItemsCard';
 import { NutritionCard } from './NutritionCard';
 import { useMealForm } from './useMealForm';
@@ -79,7 +80,7 @@ export function MealForm({ initialMeal, addedItems, isNewPhoto }: Props) {
       {meal.photoPath !== null && (
         <MealPhoto photoPath={meal.photoPath} style={{ height: height * PHOTO_HEIGHT_FRACTION }} />
       )}
-      <NutritionCard meal={meal} />
+      <NutritionCard meal={meal} isEditingMacros={form.areMacrosShown} />
       <ItemsCard form={form} />
       <ListCard>
         <DateAndTimeRow
@@ -89,6 +90,7 @@ export function MealForm({ initialMeal, addedItems, isNewPhoto }: Props) {
           onChange={form.setPickedAtMs}
         />
       </ListCard>
+      <DayBalanceCard meal={meal} />
       <DiscardGuard
         hasUnsavedChanges={isNewPhoto || form.hasUnsavedChanges}
         isSavedRef={isSavedRef}

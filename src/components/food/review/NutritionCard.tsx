@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { calculateMacroTotals, calculateMealKcal, type Meal } from '../../../domain/meals';
+import { calculateMacroTotals, calculateMealKcal, MACROS, type Meal } from '../../../domain/meals';
 import { formatNumber } from '../../../i18n/formatNumbers';
 import { spacing } from '../../../theme';
 import { Card } from '../../Card';
@@ -11,11 +11,13 @@ import { Pill } from '../../Pill';
 
 interface Props {
   meal: Meal;
+  /** Also shows zero totals, so that typing the first macro does not move the focused field. */
+  isEditingMacros: boolean;
 }
 
-export function NutritionCard({ meal: { items, source } }: Props) {
+export function NutritionCard({ meal: { items, source }, isEditingMacros }: Props) {
   const { t } = useTranslation();
-  const hasMacros = items.some(item => item.proteinG !== null);
+  const hasMacros = items.some(item => MACROS.some(macro => item[macro] !== null));
 
   return (
     <Card tint="food" style={styles.card}>
@@ -29,7 +31,7 @@ export function NutritionCard({ meal: { items, source } }: Props) {
           <Pill label={t('food.review.aiEstimate')} color="coach" icon={Sparkles} />
         )}
       </View>
-      {hasMacros && (
+      {(hasMacros || isEditingMacros) && (
         <MetricRow
           metrics={calculateMacroTotals(items).map(({ macro, grams }) => ({
             label: t(`food.macros.${macro}`),

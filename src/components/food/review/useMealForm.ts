@@ -25,6 +25,9 @@ export function useMealForm(storedMeal: Meal, addedItems: CandidateItem[]) {
   const [rows, setRows] = useState(initialRows);
   const [pickedAtMs, setPickedAtMs] = useState<number | null>(null);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const [areMacrosShown, setAreMacrosShown] = useState(
+    initialRows.every(row => isEmptyDraft(row.draft)),
+  );
 
   const filledRows = rows.filter(row => !isEmptyDraft(row.draft));
   const meal: Meal = {
@@ -44,8 +47,10 @@ export function useMealForm(storedMeal: Meal, addedItems: CandidateItem[]) {
     hasStoredItems: initialMeal.items.length > 0,
     hasUnsavedChanges: rows !== initialRows || pickedAtMs !== null,
     areErrorsShown,
+    areMacrosShown,
     error: areErrorsShown && !isValid ? t(errorKey) : null,
     setPickedAtMs,
+    showMacros: () => setAreMacrosShown(true),
     addItems: (items: CandidateItem[]) => setRows([...filledRows, ...items.map(createRow)]),
     changeRow: (id: string, draft: ItemDraft) =>
       setRows(rows.map(row => (row.id === id ? { id, draft } : row))),

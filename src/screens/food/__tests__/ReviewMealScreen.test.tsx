@@ -39,6 +39,25 @@ describe('a stored meal', () => {
     expect(await screen.findByText('150 / 2,000 kcal')).toBeOnTheScreen();
   });
 
+  it("counts once in the day's total while it is edited", async () => {
+    await enterText('Grams of Rice', '100');
+
+    expect(await screen.findByText('1,850 kcal left')).toBeOnTheScreen();
+  });
+
+  it('shows no macros while they are unknown', () => {
+    expect(screen.queryByText('Protein')).not.toBeOnTheScreen();
+  });
+
+  it('is saved with a corrected macro', async () => {
+    await pressButton('Edit macros');
+    await enterText('Protein in Rice', '6');
+
+    await pressButton('Save meal');
+
+    expect(await listStoredItems(dependencies)).toMatchObject([{ proteinG: 6 }]);
+  });
+
   it('takes another item from the search', async () => {
     await pressButton('Add item');
     await enterText('Search foods', 'banana');
@@ -91,8 +110,18 @@ describe('a manual entry', () => {
     await enterText('Calories of Soup', '200');
   });
 
-  it('shows no macros', () => {
-    expect(screen.queryByText('Protein')).not.toBeOnTheScreen();
+  it('is stored with its typed macros', async () => {
+    await enterText('Carbs in Soup', '24,5');
+
+    await pressButton('Save meal');
+
+    expect(await listStoredItems(dependencies)).toMatchObject([{ proteinG: null, carbsG: 24.5 }]);
+  });
+
+  it('states the range of a macro that is not a number', async () => {
+    await enterText('Fat in Soup', '1..2');
+
+    expect(screen.getByText('Enter a number from 0 to 5000 g.')).toBeOnTheScreen();
   });
 
   it('is stored once when Save is tapped twice', async () => {
