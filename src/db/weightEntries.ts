@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate } from '../domain/dates';
-import type { WeightEntry } from '../domain/weight';
+import type { DatedWeight, WeightEntry } from '../domain/weight';
 import { getReachedRange, type WeightTarget } from '../domain/weightTarget';
 import type { SqlExecutor } from '../platform/database';
 
@@ -55,30 +55,8 @@ export function listWeightEntriesBefore(
   );
 }
 
-/**
- * Returns the latest entry at each of `sampleCount` evenly spaced dates, from the first entry to
- * the last. Each is one index lookup, so the time does not grow with the number of entries.
- */
-export function sampleWeightEntries(
-  executor: SqlExecutor,
-  sampleCount: number,
-): Promise<WeightEntry[]> {
-  return executor.execute<WeightEntry>(
-    `WITH RECURSIVE
-       bounds (first_day, last_day) AS (
-         SELECT julianday((SELECT min(date) FROM weight_entries)),
-                julianday((SELECT max(date) FROM weight_entries))),
-       samples (sample_index) AS (
-         SELECT 0 UNION ALL SELECT sample_index + 1 FROM samples WHERE sample_index < ?1),
-       sample_dates (sample_date) AS (
-         SELECT date(first_day + round((last_day - first_day) * sample_index / ?1))
-         FROM bounds, samples)
-     SELECT id, date, kg FROM weight_entries
-     WHERE date IN (
-       SELECT (SELECT max(date) FROM weight_entries WHERE date <= sample_date) FROM sample_dates)
-     ORDER BY date`,
-    [sampleCount - 1],
-  );
+export function listAllWeights(executor: SqlExecutor): Promise<DatedWeight[]> {
+  return executor.execute<DatedWeight>('SELECT date, kg FROM weight_entries ORDER BY date');
 }
 
 /** Returns the date of the first entry, since the target was set, that is at or past it. */

@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -43,7 +42,8 @@ export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(toStartOfDay(endDate), toStartOfDay(startDate));
+  // `Date.parse` reads a date without a time in UTC, where every day has 24 hours.
+  return (Date.parse(endDate) - Date.parse(startDate)) / (24 * HOUR_MS);
 }
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {

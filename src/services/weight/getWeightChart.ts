@@ -1,5 +1,6 @@
-import { listWeightEntriesAround, sampleWeightEntries } from '../../db/weightEntries';
+import { listAllWeights, listWeightEntriesAround } from '../../db/weightEntries';
 import { type DateRange, getDayRange, type LocalDate } from '../../domain/dates';
+import { sampleWeights } from '../../domain/sampleWeights';
 import type { DatedWeight } from '../../domain/weight';
 import {
   getWeightPageIndex,
@@ -11,9 +12,6 @@ import {
 import { calculateTrend, interpolateWeights } from '../../domain/weightTrend';
 import type { Dependencies } from '../../platform/dependencies';
 import { listDailyTrendWeights, listTrendEntries } from './weightTrend';
-
-/** More points would be less than 3 pt apart on a phone. */
-const MAX_POINT_COUNT = 100;
 
 interface ChartRequest<Period = WeightPeriod> {
   period: Period;
@@ -57,13 +55,14 @@ export async function getWeightChart(
 }
 
 async function getAllTimePage({ database }: Dependencies, today: LocalDate): Promise<ChartPage> {
-  const points = await sampleWeightEntries(database, MAX_POINT_COUNT);
+  const weights = await listAllWeights(database);
+  const points = sampleWeights(weights);
   const dates = points.map(({ date }) => date);
   return {
     range: { startDate: dates[0] ?? today, endDate: dates.at(-1) ?? today },
     points,
     line: points,
-    trend: calculateTrend(points, dates),
+    trend: calculateTrend(weights, dates),
     changeWeights: points,
     previousPageIndex: null,
     nextPageIndex: null,
