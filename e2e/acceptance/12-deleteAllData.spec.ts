@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { Pool } from 'pg';
 import { getDatabaseUrl } from '../../dev/server/databaseUrl';
 import { exportFile, pickFile } from '../support/dataFiles';
+import { getServerDateAtNoon } from '../support/getServerDateAtNoon';
 import {
   getVisibleText,
   openApp,
@@ -40,7 +41,7 @@ test("Delete all data empties every list and removes the user's challenge rows",
   page,
 }) => {
   // A scenario with records uses the fake API, so a backup brings them to the server's phone.
-  const now = new Date().toISOString();
+  const now = getServerDateAtNoon();
   await openApp(page, { scenario: 'one-month', now });
   await pressButton(page, 'Settings');
   await pressButton(page, 'Export');
