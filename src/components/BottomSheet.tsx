@@ -21,6 +21,8 @@ interface Props {
   /** For a sheet that draws its own heading. Screen readers still get the title. */
   isTitleHidden?: boolean;
   message?: string;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -29,7 +31,14 @@ interface Props {
  * Open for as long as it is mounted. iOS presents one modal at a time, so a flow of several steps
  * changes the content of one sheet, and a picker is rendered inside the sheet that opens it.
  */
-export function BottomSheet({ title, isTitleHidden = false, message, onClose, children }: Props) {
+export function BottomSheet({
+  title,
+  isTitleHidden = false,
+  message,
+  footer,
+  onClose,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   // A notification or link can push a screen over the one that holds the sheet.
@@ -64,15 +73,15 @@ export function BottomSheet({ title, isTitleHidden = false, message, onClose, ch
             onPress={() => onClose()}
             style={[styles.dismissArea, { minHeight: insets.top + sizes.touchTarget }]}
           />
-          <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}
+          >
             <View style={styles.handle} />
             <ScrollView
               bounces={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: insets.bottom + spacing.md },
-              ]}
+              contentContainerStyle={styles.content}
             >
               {!isTitleHidden && (
                 <View style={styles.heading}>
@@ -84,6 +93,7 @@ export function BottomSheet({ title, isTitleHidden = false, message, onClose, ch
               )}
               {children}
             </ScrollView>
+            {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -109,6 +119,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.neutral,
   },
-  content: { gap: spacing.betweenCards, paddingHorizontal: 20 },
+  content: { gap: spacing.betweenCards, paddingHorizontal: 20, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.sm },
   heading: { gap: spacing.xs, marginBottom: spacing.xs },
 });
