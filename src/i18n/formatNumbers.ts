@@ -22,7 +22,9 @@ function createNumberFormat(decimalCount: number): Intl.NumberFormat {
 const NUMBER_FORMATS = [createNumberFormat(0), createNumberFormat(1)] as const;
 
 export function formatNumber(value: number, decimalCount: 0 | 1 = 0): string {
-  return NUMBER_FORMATS[decimalCount].format(value);
+  // On iOS, Hermes' `Intl.NumberFormat` would round a tie to the even digit.
+  const scale = 10 ** decimalCount;
+  return NUMBER_FORMATS[decimalCount].format(Math.round(value * scale) / scale);
 }
 
 export function formatLimits({ min, max }: NumberLimits, unit?: string): string {
