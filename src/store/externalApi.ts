@@ -10,6 +10,7 @@ import { localApi, type LocalTag } from './localApi';
 export const externalApi = createApi({
   reducerPath: 'externalApi',
   baseQuery: fakeBaseQuery<SerializedError>(),
+  tagTypes: ['Leaderboard'],
   endpoints: () => ({}),
 });
 
