@@ -1,7 +1,7 @@
 /** A row of foodTable.json. Nutrient values are per 100 g. */
 export type FoodTableRow = [
   ndbNumber: string,
-  description: string,
+  name: string,
   kcal: number,
   proteinG: number,
   carbsG: number,

@@ -13,15 +13,18 @@ import Fish from 'lucide-react-native/icons/fish';
 import Milk from 'lucide-react-native/icons/milk';
 import Nut from 'lucide-react-native/icons/nut';
 import Popcorn from 'lucide-react-native/icons/popcorn';
+import Salad from 'lucide-react-native/icons/salad';
 import Sandwich from 'lucide-react-native/icons/sandwich';
 import Soup from 'lucide-react-native/icons/soup';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wheat from 'lucide-react-native/icons/wheat';
+import Wine from 'lucide-react-native/icons/wine';
 import type { FoodCategory } from '../../domain/foods/food';
 import { getFoodCategory } from '../../domain/foods/getFoodCategory';
 import { IconTile } from '../IconTile';
 
 const ICONS_BY_CATEGORY: Record<FoodCategory, LucideIcon> = {
+  alcohol: Wine,
   bread: Croissant,
   cheese: Milk,
   condiment: Droplet,
@@ -36,6 +39,7 @@ const ICONS_BY_CATEGORY: Record<FoodCategory, LucideIcon> = {
   legume: Bean,
   meat: Drumstick,
   nut: Nut,
+  salad: Salad,
   sandwich: Sandwich,
   snack: Popcorn,
   soup: Soup,

@@ -1,6 +1,6 @@
 import type { Ingredient } from './ingredients';
 
-/** The grams of each ingredient in the natural portion. Water is omitted. */
+/** The grams of each ingredient in the natural portion. Water may be omitted. */
 export type Recipe = Partial<Record<Ingredient, number>>;
 
 /**

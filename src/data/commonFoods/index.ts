@@ -1,17 +1,27 @@
+import { ALCOHOLIC_DRINKS } from './alcoholicDrinks';
+import { ASIAN_DISHES } from './asianDishes';
+import { BAKED_SWEETS } from './bakedSweets';
 import { BREADS } from './breads';
 import { CHEESES } from './cheeses';
 import { CONDIMENTS } from './condiments';
 import { CURRIES } from './curries';
 import { DAIRY } from './dairy';
+import { DESSERTS } from './desserts';
 import { DISHES } from './dishes';
 import { DRINKS } from './drinks';
 import { EGGS } from './eggs';
+import { FAST_FOODS } from './fastFoods';
 import { FISH } from './fish';
 import { FRUITS } from './fruits';
 import { GRAINS } from './grains';
+import { HOT_DRINKS } from './hotDrinks';
 import { LEGUMES } from './legumes';
 import { MEATS } from './meats';
+import { MEXICAN_DISHES } from './mexicanDishes';
 import { NUTS } from './nuts';
+import { PASTA_DISHES } from './pastaDishes';
+import { RICE_DISHES } from './riceDishes';
+import { SALADS } from './salads';
 import { SANDWICHES } from './sandwiches';
 import { SNACKS } from './snacks';
 import { SOUPS } from './soups';
@@ -27,19 +37,23 @@ export const COMMON_FOODS_BY_CATEGORY = {
   fruit: FRUITS,
   egg: EGGS,
   bread: BREADS,
-  grain: GRAINS,
+  grain: [...GRAINS, ...RICE_DISHES],
   dairy: DAIRY,
-  drink: DRINKS,
+  drink: [...HOT_DRINKS, ...DRINKS],
+  alcohol: ALCOHOLIC_DRINKS,
   cheese: CHEESES,
   vegetable: VEGETABLES,
-  dish: DISHES,
+  dish: [...FAST_FOODS, ...PASTA_DISHES, ...DISHES, ...MEXICAN_DISHES, ...ASIAN_DISHES],
+  salad: SALADS,
   sandwich: SANDWICHES,
   soup: SOUPS,
   fish: FISH,
   legume: LEGUMES,
   nut: NUTS,
   snack: SNACKS,
-  sweet: SWEETS,
+  sweet: [...SWEETS, ...BAKED_SWEETS, ...DESSERTS],
   condiment: CONDIMENTS,
   curry: CURRIES,
 };
+
+export const COMMON_FOODS = Object.values(COMMON_FOODS_BY_CATEGORY).flat();

@@ -4,9 +4,11 @@ import { compareMatches, type IndexedName, matchName, type NameMatch } from './m
 import { splitWords } from './splitWords';
 import type { Vocabulary, WordMatches } from './Vocabulary';
 
-/** Bounds the work for a broad query such as "beef", which over 1,000 descriptions contain. */
+/** Bounds the work for a broad query such as "beef", which over 1,000 names contain. */
 const MAX_MATCH_COUNT = 100;
 const CLAUSE_SEPARATOR = /[,;(]/;
+/** The first two digits are the USDA food group. */
+const MEAT_NDB_NUMBER = /^(05|10|13|15|17|23)/;
 
 /** An inverted index from words to the food names that contain them. */
 export class NameIndex {
@@ -17,7 +19,14 @@ export class NameIndex {
 
   /** Among equally good matches, the name that was added first ranks first. */
   addName(text: string, food: Food): void {
-    const name: IndexedName = { food, words: [], clauseEnds: [], insertionIndex: this.nameCount++ };
+    const isRawMeat = MEAT_NDB_NUMBER.test(food.id) && text.includes(', raw');
+    const name: IndexedName = {
+      food,
+      words: [],
+      clauseEnds: [],
+      insertionIndex: this.nameCount++,
+      isRawMeat,
+    };
     for (const clauseWords of text.split(CLAUSE_SEPARATOR).map(splitWords)) {
       name.words.push(...clauseWords);
       name.clauseEnds.push(...clauseWords.map(() => name.words.length));

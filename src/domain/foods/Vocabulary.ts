@@ -2,6 +2,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { sumBy } from '../../utils/math';
 import { listInflections } from './inflections';
 import { splitWords } from './splitWords';
+import { listSynonyms } from './wordSynonyms';
 
 /** The indexed words that a typed word can stand for, each with its cost. Lower is better. */
 export type WordMatches = Map<string, number>;
@@ -34,7 +35,9 @@ export class Vocabulary {
   /** Matches whole words first, then longer words. Only an unknown word counts as a typo. */
   private matchWord(typedWord: string): WordMatches {
     const tree = this.getTree(typedWord);
-    const wholeWords = listInflections(typedWord).filter(word => tree.has(word));
+    const wholeWords = listInflections(typedWord)
+      .flatMap(listSynonyms)
+      .filter(word => this.getTree(word).has(word));
     const matches: WordMatches = new Map(wholeWords.map(word => [word, EXACT_COST]));
     for (const word of tree.atPrefix(typedWord).values()) {
       matches.set(word, matches.get(word) ?? PREFIX_COST);

@@ -1,5 +1,5 @@
 import type { Food } from './food';
-import { hasPreparationWord, identifyFood } from './identifyFood';
+import { identifyFood, listGeneralizedNames } from './identifyFood';
 import { type FoodIndex, loadFoodIndex } from './loadFoodIndex';
 import { isExactMatch } from './matchName';
 import { calculateTypoCost, EXACT_COST, LIKELY_TYPO_COST, type WordMatches } from './Vocabulary';
@@ -10,22 +10,29 @@ const MAX_RESULT_COUNT = 25;
 export async function findFoods(text: string): Promise<Food[]> {
   const index = await loadFoodIndex();
   const foods = listClosestFoods(index, index.vocabulary.buildQuery(text));
-  // "Cooked chicken" means chicken, although hundreds of USDA descriptions have both words.
-  const preparedFood = hasPreparationWord(text) ? identifyFood(index, text) : undefined;
-  const rankedFoods = preparedFood ? [...new Set([preparedFood, ...foods])] : foods;
+  // "Cooked chicken" means chicken, although hundreds of USDA names have both words.
+  const genericFood = listGeneralizedNames(text).length > 1 ? identifyFood(index, text) : undefined;
+  const rankedFoods = genericFood ? [...new Set([genericFood, ...foods])] : foods;
   return rankedFoods.slice(0, MAX_RESULT_COUNT);
 }
 
 /**
- * Whether some food has all the words of `text`. Only a common food may need a typo corrected,
- * because most unknown words are one edit from some word of the USDA table.
+ * Whether `text` is some food's name or a part of it. Scattered words do not count, as "steak bake"
+ * in "Baked potato with steak soup". Only a whole common name may need a typo corrected, because
+ * most unknown words are one edit from some indexed word.
  */
 export function hasMatchingFood(index: FoodIndex, text: string): boolean {
   const query = index.vocabulary.buildQuery(text);
   const typoCost = calculateTypoCost(query);
+  const commonMatches = index.commonNames.findMatches(query);
+  if (typoCost !== EXACT_COST) {
+    return (
+      typoCost === LIKELY_TYPO_COST && commonMatches.some(match => match.unmatchedWordCount === 0)
+    );
+  }
   return (
-    (typoCost <= LIKELY_TYPO_COST && index.commonNames.findMatches(query).length > 0) ||
-    (typoCost === EXACT_COST && index.usdaDescriptions.findMatches(query).length > 0)
+    commonMatches.length > 0 ||
+    index.usdaNames.findMatches(query).some(match => match.isPhrase || match.hasMainWord)
   );
 }
 
@@ -48,12 +55,12 @@ function listSimilarFoods(index: FoodIndex, query: WordMatches[]): Food[] {
 
 /**
  * Exact names come first, so that "cranberries" ranks the fruit above the common juice. An
- * approximate query must cover a whole USDA description, because a part of one is rarely related.
+ * approximate query must cover a whole USDA name, because a part of one is rarely related.
  */
 function listMatchingFoods(index: FoodIndex, query: WordMatches[], isApproximate: boolean): Food[] {
   const commonMatches = index.commonNames.findMatches(query);
   const usdaMatches =
-    commonMatches.length < MAX_RESULT_COUNT ? index.usdaDescriptions.findMatches(query) : [];
+    commonMatches.length < MAX_RESULT_COUNT ? index.usdaNames.findMatches(query) : [];
   const matches = [
     ...commonMatches,
     ...usdaMatches.filter(match => !isApproximate || match.qualifierCount === 0),

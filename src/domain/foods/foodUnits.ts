@@ -17,22 +17,39 @@ export const ML_BY_VOLUME_UNIT: Record<string, number> = {
   tbsp: 14.787,
   'fl oz': 29.574,
   cup: 236.588,
-  glass: 236.588,
-  mug: 236.588,
   pint: 473.176,
-  splash: 30,
-  katori: 150,
+  'UK pint': 568.261,
+  'UK shot': 25,
 };
 
+/** Typical volumes, for a food that has no weight of its own for the unit. */
+export const ML_BY_INFORMAL_UNIT: Record<string, number> = {
+  drizzle: 7,
+  spoon: 10,
+  dollop: 30,
+  splash: 30,
+  handful: 80,
+  katori: 150,
+  glass: 236.588,
+  mug: 236.588,
+  bowl: 300,
+  tall: 355,
+  grande: 473,
+  venti: 591,
+};
+
+export const FACTORS_BY_SIZE: Record<string, number> = { small: 0.7, medium: 1, large: 1.4 };
+
 /** Units whose weight depends on the food. */
-const HOUSEHOLD_UNITS = `bar bottle bowl can clove ear fillet handful large link medium pack
-  pat piece pinch plate pot rasher scoop serving shot slice small spear spoon square stalk stick
-  strip`.split(/\s+/);
+const HOUSEHOLD_UNITS = `bar bottle can clove cube ear fillet knob link pack pat peg piece pinch
+  plate pot rasher scoop serving shot slice spear square stalk stick strip`.split(/\s+/);
 
 const UNITS_BY_SPELLING = new Map([
   ...[
     ...Object.keys(GRAMS_BY_MASS_UNIT),
     ...Object.keys(ML_BY_VOLUME_UNIT),
+    ...Object.keys(ML_BY_INFORMAL_UNIT),
+    ...Object.keys(FACTORS_BY_SIZE),
     ...HOUSEHOLD_UNITS,
   ].map(unit => [unit, unit] as const),
   ...Object.entries({
@@ -58,11 +75,23 @@ const UNITS_BY_SPELLING = new Map([
     portion: 'serving',
     spoonful: 'spoon',
     tin: 'can',
+    c: 'cup',
+    sachet: 'pack',
+    tub: 'pot',
+    order: 'serving',
+    med: 'medium',
+    lg: 'large',
   }),
 ]);
 
-/** Returns the canonical unit for a spelling such as "Grams", "tbsp." or "fl. oz". */
+const SIZED_UNIT = /^(small|large|big) (.+)/;
+
+/** Returns the canonical unit for a spelling such as "Grams", "fl. oz" or "big bowls". */
 export function parseFoodUnit(text: string): string | undefined {
+  const [, size, unitText] = SIZED_UNIT.exec(text.toLowerCase()) ?? [];
+  if (unitText) {
+    return `${size === 'small' ? size : 'large'} ${parseFoodUnit(unitText)}`;
+  }
   return listInflections(text.toLowerCase().replace(/[. ]/g, ''))
     .map(spelling => UNITS_BY_SPELLING.get(spelling))
     .find(unit => unit !== undefined);

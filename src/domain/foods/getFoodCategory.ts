@@ -14,7 +14,10 @@ let categoriesByName: Map<string, FoodCategory> | undefined;
  */
 export function getFoodCategory(itemName: string): FoodCategory | null {
   categoriesByName ??= buildCategoriesByName();
-  for (const phrase of itemName.split(CLAUSE_SEPARATOR).flatMap(listPhrases)) {
+  for (const phrase of itemName
+    .split(CLAUSE_SEPARATOR)
+    .flatMap(listPhrases)
+    .flatMap(listInflections)) {
     const category = categoriesByName.get(phrase);
     if (category) {
       return category;
@@ -41,8 +44,7 @@ function buildCategoriesByName(): Map<string, FoodCategory> {
     categories.flatMap(category =>
       COMMON_FOODS_BY_CATEGORY[category]
         .flatMap(([, name, , synonyms = []]) => [name, ...synonyms])
-        .flatMap(name => listInflections(splitWords(name).join(' ')))
-        .map(name => [name, category] as const),
+        .map(name => [splitWords(name).join(' '), category] as const),
     ),
   );
 }

@@ -1,21 +1,21 @@
 import type { Food } from './food';
+import { BRAND, DESCRIPTOR, FLAVOUR } from './foodWords';
 import type { FoodIndex } from './loadFoodIndex';
 import { isExactMatch } from './matchName';
 import { LIKELY_TYPO_COST } from './Vocabulary';
 
-/** Cooking methods that add no fat. */
-const PREPARATION_WORD = /\b(baked|boiled|cooked|grilled|plain|poached|roast(ed)?|steamed)\b/i;
-
 /**
- * Returns the food that `text` names. It is stricter than `findFoods`, because a food in a typed
- * list is added without the user picking it from results.
+ * Returns the food that `text` names, if need be without its brand, flavour and descriptors. It is
+ * stricter than `findFoods`, because a listed food is added without the user picking it.
  */
 export function identifyFood(index: FoodIndex, text: string): Food | undefined {
-  return (
-    identifyCommonFood(index, text) ??
-    identifyUsdaFood(index, text) ??
-    identifyCommonFood(index, text.replace(PREPARATION_WORD, ''))
-  );
+  for (const name of listGeneralizedNames(text)) {
+    const food = identifyCommonFood(index, name) ?? identifyUsdaFood(index, name);
+    if (food) {
+      return food;
+    }
+  }
+  return undefined;
 }
 
 /** Returns the common food whose whole name or synonym is `text`, with one likely typo at most. */
@@ -25,11 +25,16 @@ export function identifyCommonFood(index: FoodIndex, text: string): Food | undef
     ?.name.food;
 }
 
-export function hasPreparationWord(text: string): boolean {
-  return PREPARATION_WORD.test(text);
+/** Returns `text`, then each distinct shorter form: "costa iced latte", "iced latte", "latte". */
+export function listGeneralizedNames(text: string): string[] {
+  const name = text.replace(/['’]/g, '');
+  const unbrandedName = name.replace(BRAND, '');
+  const unflavouredName = unbrandedName.replace(FLAVOUR, '');
+  const plainName = unflavouredName.replace(DESCRIPTOR, '');
+  return [...new Set([name, unbrandedName, unflavouredName, plainName])];
 }
 
 function identifyUsdaFood(index: FoodIndex, text: string): Food | undefined {
-  const matches = index.usdaDescriptions.findMatches(index.vocabulary.buildQuery(text));
+  const matches = index.usdaNames.findMatches(index.vocabulary.buildQuery(text));
   return matches.find(isExactMatch)?.name.food;
 }

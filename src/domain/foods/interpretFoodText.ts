@@ -5,8 +5,11 @@ import { findFoods, hasMatchingFood } from './findFoods';
 import type { Food, FoodAmount } from './food';
 import { identifyCommonFood, identifyFood } from './identifyFood';
 import { type FoodIndex, loadFoodIndex } from './loadFoodIndex';
+import { localizeFoodPart } from './localizeFoodPart';
 import { parseFoodList } from './parseFoodList';
 import type { FoodPart } from './parseFoodPart';
+import { inferPluralAmount } from './resolvePortion';
+import { splitAdjacentFoods } from './splitAdjacentFoods';
 
 export type FoodTextResult =
   /** "450" or "450 kcal". The caller checks the range. */
@@ -17,14 +20,17 @@ export type FoodTextResult =
       query: string;
       amount: FoodAmount | null;
       foods: Food[];
-      /** Whether `foods` only resemble the query, as apple pie does "pork pie". */
+      /** Whether `foods` only resemble the query, as apple pie does "eel pie". */
       isApproximate: boolean;
     }
   /** "2 eggs, 150 g rice" or "pizza 600 kcal". */
   | { kind: 'list'; items: CandidateItem[] };
 
-/** Works out what the text of the food field asks for. Empty text is a search without results. */
-export async function interpretFoodText(text: string): Promise<FoodTextResult> {
+/**
+ * Works out what the text of the food field asks for. Empty text is a search without results.
+ * `countryCode` decides what words such as "pint" and "chips" mean.
+ */
+export async function interpretFoodText(text: string, countryCode = 'US'): Promise<FoodTextResult> {
   const parts = parseFoodList(text);
   const [firstPart = { name: '', amount: null, kcal: null }, ...otherParts] = parts;
 
@@ -36,17 +42,22 @@ export async function interpretFoodText(text: string): Promise<FoodTextResult> {
 
   const index = await loadFoodIndex();
   const hasListDetails =
-    parts.some(part => part.kcal !== null) || otherParts.some(part => part.amount !== null);
+    parts.some(part => part.kcal !== null) ||
+    otherParts.some(part => part.amount !== null || firstPart.name === '');
   const names = parts.map(part => part.name);
-  if (hasListDetails || namesSeveralFoods(index, names, text)) {
-    return { kind: 'list', items: parts.map(part => resolvePart(index, part)) };
+  const foodParts = parts.flatMap(part => splitAdjacentFoods(index, part));
+  if (hasListDetails || foodParts.length > parts.length || namesSeveralFoods(index, names, text)) {
+    return { kind: 'list', items: foodParts.map(part => createListItem(index, part, countryCode)) };
   }
   const query = names.join(' ');
+  const localPart = localizeFoodPart({ ...firstPart, name: query }, countryCode);
+  const localFood = localPart.name === query ? undefined : identifyFood(index, localPart.name);
+  const foods = await findFoods(query);
   return {
     kind: 'search',
     query,
-    amount: firstPart.amount,
-    foods: await findFoods(query),
+    amount: localPart.amount,
+    foods: localFood ? [...new Set([localFood, ...foods])] : foods,
     isApproximate: !hasMatchingFood(index, query) && !identifyFood(index, query),
   };
 }
@@ -63,10 +74,13 @@ function namesSeveralFoods(index: FoodIndex, names: string[], text: string): boo
   );
 }
 
-function resolvePart(index: FoodIndex, { name, amount, kcal }: FoodPart): CandidateItem {
-  if (kcal !== null) {
-    return { ...createUnmatchedItem(name, amount), kcal: Math.round(kcal) };
+function createListItem(index: FoodIndex, part: FoodPart, countryCode: string): CandidateItem {
+  if (part.kcal !== null) {
+    return { ...createUnmatchedItem(part.name, part.amount), kcal: Math.round(part.kcal) };
   }
+  const { name, amount } = localizeFoodPart(part, countryCode);
   const food = identifyFood(index, name);
-  return food ? createFoodItem(food, amount) : createUnmatchedItem(name, amount);
+  return food
+    ? createFoodItem(food, amount ?? inferPluralAmount(food, name))
+    : createUnmatchedItem(name, amount);
 }

@@ -1,4 +1,4 @@
-import { COMMON_FOODS_BY_CATEGORY } from '../../data/commonFoods';
+import { COMMON_FOODS } from '../../data/commonFoods';
 import type { FoodTableRow } from '../../data/foodTableRow';
 import { createCommonFood } from './createCommonFood';
 import type { Food } from './food';
@@ -7,11 +7,12 @@ import { Vocabulary } from './Vocabulary';
 
 /** Small enough for one chunk to take less than a frame without a JIT compiler. */
 const ROWS_PER_CHUNK = 250;
+const COMMON_FOODS_PER_CHUNK = 150;
 
 export interface FoodIndex {
   vocabulary: Vocabulary;
   commonNames: NameIndex;
-  usdaDescriptions: NameIndex;
+  usdaNames: NameIndex;
 }
 
 let indexPromise: Promise<FoodIndex> | undefined;
@@ -29,7 +30,7 @@ export async function loadFoodTable(): Promise<FoodTableRow[]> {
 
 async function buildFoodIndex(): Promise<FoodIndex> {
   const vocabulary = new Vocabulary();
-  const usdaDescriptions = new NameIndex(vocabulary);
+  const usdaNames = new NameIndex(vocabulary);
   const foodsById = new Map<string, Food>();
 
   for (const row of await loadFoodTable()) {
@@ -40,17 +41,22 @@ async function buildFoodIndex(): Promise<FoodIndex> {
     const per100g = { kcal, proteinG, carbsG, fatG };
     const food = { id, name, isRecipe: false, per100g, gramsByUnit };
     foodsById.set(id, food);
-    usdaDescriptions.addName(name, food);
+    usdaNames.addName(name, food);
   }
 
-  await yieldToEventLoop();
-  return { vocabulary, usdaDescriptions, commonNames: indexCommonFoods(foodsById, vocabulary) };
+  return { vocabulary, usdaNames, commonNames: await indexCommonFoods(foodsById, vocabulary) };
 }
 
 /** Updates the common foods in `foodsById`, so that both indexes return the same object. */
-function indexCommonFoods(foodsById: Map<string, Food>, vocabulary: Vocabulary): NameIndex {
+async function indexCommonFoods(
+  foodsById: Map<string, Food>,
+  vocabulary: Vocabulary,
+): Promise<NameIndex> {
   const commonNames = new NameIndex(vocabulary);
-  for (const row of Object.values(COMMON_FOODS_BY_CATEGORY).flat()) {
+  for (const [rowIndex, row] of COMMON_FOODS.entries()) {
+    if (rowIndex % COMMON_FOODS_PER_CHUNK === 0) {
+      await yieldToEventLoop();
+    }
     const [, name, , synonyms = []] = row;
     const commonFood = createCommonFood(row, foodsById);
     const food = Object.assign(foodsById.get(commonFood.id) ?? {}, commonFood);

@@ -2,7 +2,7 @@ import type { FoodAmount } from './food';
 import { parseFoodUnit } from './foodUnits';
 import { NUMERIC_QUANTITY, parseQuantity, SPELLED_QUANTITY } from './parseQuantity';
 
-const UNIT = String.raw`(?:fl\.? ?oz|[a-z]+)\.?`;
+const UNIT = String.raw`(?:fl\.? ?oz|(?:small|large|big) (?:bowl|handful|piece|plate|portion|serving|slice)s?|[a-z]+)\.?`;
 const STATED_KCAL = new RegExp(
   String.raw`(?:^| )\(?(${NUMERIC_QUANTITY}) ?(?:k?cals?|calories?)\b\)?`,
   'i',
@@ -11,15 +11,21 @@ const LEADING_QUANTITY = new RegExp(
   `^(${NUMERIC_QUANTITY}|(?:${SPELLED_QUANTITY})(?= ))(.*)$`,
   'i',
 );
-const LEADING_UNIT = new RegExp(`^ ?(${UNIT})( .*)?$`, 'i');
+const NAME_WITH_UNIT = 'pot noodle|pot roast|pot pie|glass noodle|fillet steak';
+const LEADING_UNIT = new RegExp(`^ ?(?!${NAME_WITH_UNIT})(${UNIT})( .*)?$`, 'i');
 const TRAILING_AMOUNT = new RegExp(
   String.raw`^(.+?) \(?(?:[x×] ?)?(${NUMERIC_QUANTITY}) ?(${UNIT})?\)?$`,
   'i',
 );
 /** What joins an amount to a unit or a name: "2x eggs", "half a cup", "slices of bread". */
 const CONNECTOR = /^(?: ?[x×]| of an?| of| an?)(?= )/i;
-const UNIT_WITHOUT_QUANTITY = /^(\w+) of |^(small|medium|large) /i;
-const NAME_THAT_STARTS_LIKE_AN_AMOUNT = /^(half (and|&) half|7 up|3 musketeers|\d+ inch)\b/i;
+const UNIT_WITHOUT_QUANTITY =
+  /^(\w+ ){1,2}of |^(small|medium|large|tall|grande|venti|pint|glass|handful) /i;
+const NAME_WITH_NUMBER =
+  /^(half (and|&|n) half|7 up|3 musketeers|\d+ inch|chicken 65$|a quarter pounder)\b/i;
+/** After a unit, as in "330 ml can of cola", it adds nothing to the amount. */
+const CONTAINER =
+  /^ (bag|bar|bottle|can|carton|pack|packet|tin|tub|(cup|glass|pot)(?= of))s? (of )?/i;
 
 /** One food of a typed list. */
 export interface FoodPart {
@@ -43,14 +49,15 @@ export function parseFoodPart(text: string): FoodPart {
 /** Parses "2 eggs", "150g rice" or "half a cup of milk". */
 function parseLeadingAmount(text: string): NameAndAmount | null {
   const [, quantityText, afterQuantity = ''] = LEADING_QUANTITY.exec(text) ?? [];
-  if (!quantityText || NAME_THAT_STARTS_LIKE_AN_AMOUNT.test(text)) {
+  if (!quantityText || NAME_WITH_NUMBER.test(text)) {
     return null;
   }
   const remainder = afterQuantity.replace(CONNECTOR, '');
   const [, unitText = '', afterUnit = ''] = LEADING_UNIT.exec(remainder) ?? [];
   const unit = parseFoodUnit(unitText);
   if (unit) {
-    return createNameAndAmount(afterUnit.replace(CONNECTOR, ''), quantityText, unit);
+    const name = afterUnit.replace(CONNECTOR, '').replace(CONTAINER, '');
+    return createNameAndAmount(name, quantityText, unit);
   }
   // Without a space, the number belongs to the name: "2% milk", "7up".
   return /^\S/.test(remainder) ? null : parseCount(remainder.trim(), quantityText);
@@ -68,10 +75,12 @@ function parseCount(text: string, countText: string): NameAndAmount | null {
 }
 
 /** Parses "rice 150g", "rice (150 g)" or "eggs x2". */
-function parseTrailingAmount(text: string): NameAndAmount | null {
+export function parseTrailingAmount(text: string): NameAndAmount | null {
   const [, name, quantityText = '', unitText] = TRAILING_AMOUNT.exec(text) ?? [];
   const unit = unitText ? parseFoodUnit(unitText) : null;
-  return name && unit !== undefined ? createNameAndAmount(name, quantityText, unit) : null;
+  return name && unit !== undefined && !NAME_WITH_NUMBER.test(text)
+    ? createNameAndAmount(name, quantityText, unit)
+    : null;
 }
 
 /** Parses "glass of milk" or "large banana" as one of that unit. */

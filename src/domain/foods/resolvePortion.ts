@@ -1,7 +1,13 @@
 import type { Food, FoodAmount } from './food';
-import { GRAMS_BY_MASS_UNIT, ML_BY_VOLUME_UNIT } from './foodUnits';
+import {
+  FACTORS_BY_SIZE,
+  GRAMS_BY_MASS_UNIT,
+  ML_BY_INFORMAL_UNIT,
+  ML_BY_VOLUME_UNIT,
+} from './foodUnits';
 import { getFoodCategory } from './getFoodCategory';
 import { pluralizeWord } from './inflections';
+import { splitWords } from './splitWords';
 
 /** A greater number without a unit, as in "150 chicken", is more likely grams or kcal. */
 const MAX_COUNT = 40;
@@ -12,9 +18,12 @@ const BULK_UNITS = new Set([
   'handful',
   'bowl',
   'plate',
+  'glass',
+  'oz',
   ...Object.keys(ML_BY_VOLUME_UNIT),
 ]);
-const UNITS_WITHOUT_PLURAL = /^(small|medium|large|whole|[mcd]?l|tb?sp|(fl )?oz|lb|kg)$/;
+const UNITS_WITHOUT_PLURAL =
+  /^(small|medium|large|tall|grande|venti|whole|[mcd]?l|tb?sp|(fl )?oz|lb|kg)$/;
 
 export interface Portion {
   /** Null if the amount cannot be converted. */
@@ -23,10 +32,10 @@ export interface Portion {
   portionLabel: string | null;
 }
 
-/** Converts `amount` of `food` to grams, using only weights that are known for that food. */
+/** Converts `amount` of `food` to grams, starting from the weights that are known for that food. */
 export function resolvePortion(food: Food, amount: FoodAmount): Portion {
   const unit = resolveUnit(food, amount);
-  const gramsPerUnit = unit && (food.gramsByUnit[unit] ?? convertVolumeUnit(food, unit));
+  const gramsPerUnit = unit && findGramsPerUnit(food, unit);
   if (!gramsPerUnit) {
     return resolveGenericPortion(amount);
   }
@@ -40,6 +49,16 @@ export function resolveGenericPortion(amount: FoodAmount): Portion {
     grams: gramsPerUnit ? amount.quantity * gramsPerUnit : null,
     portionLabel: amount.unit === 'g' ? null : formatAmount(amount),
   };
+}
+
+/** Reads a plural without a number, as in "eggs and toast", as two. "Onions" are only a garnish. */
+export function inferPluralAmount(food: Food, typedName: string): FoodAmount | null {
+  const [naturalUnit = 'serving'] = Object.keys(food.gramsByUnit);
+  const lastWord = splitWords(food.name).pop() ?? '';
+  const isPlural = typedName.toLowerCase().endsWith(pluralizeWord(lastWord));
+  return isPlural && !BULK_UNITS.has(naturalUnit) && getFoodCategory(food.name) !== 'vegetable'
+    ? { quantity: 2, unit: naturalUnit }
+    : null;
 }
 
 /** Replaces a missing or generic unit with one of the food's own. */
@@ -61,8 +80,11 @@ function findCountUnit(food: Food, count: number): string | undefined {
   }
   const units = Object.keys(food.gramsByUnit);
   const [naturalUnit] = units;
-  if (getFoodCategory(food.name) === 'drink') {
+  if (isDrink(food)) {
     return naturalUnit;
+  }
+  if (naturalUnit === 'pack' && count > 1 && food.gramsByUnit.piece) {
+    return 'piece';
   }
   const pieceUnit = units.find(unit => !BULK_UNITS.has(unit));
   // "Half a cake" is not half a slice, and the weight of the whole is unknown.
@@ -72,16 +94,42 @@ function findCountUnit(food: Food, count: number): string | undefined {
   return pieceUnit ?? (count === 1 ? naturalUnit : undefined);
 }
 
-/** Returns the grams of one `unit`, from the density that another of the food's volumes gives. */
+function findGramsPerUnit(food: Food, unit: string): number | undefined {
+  return food.gramsByUnit[unit] ?? convertVolumeUnit(food, unit) ?? convertSizedUnit(food, unit);
+}
+
 function convertVolumeUnit(food: Food, unit: string): number | undefined {
-  const ml = ML_BY_VOLUME_UNIT[unit];
-  for (const [knownUnit, knownGrams] of Object.entries(food.gramsByUnit)) {
-    const knownMl = ML_BY_VOLUME_UNIT[knownUnit];
-    if (ml && knownMl) {
-      return (ml / knownMl) * knownGrams;
+  const ml = ML_BY_VOLUME_UNIT[unit] ?? ML_BY_INFORMAL_UNIT[unit];
+  const gramsPerMl = ml && findDensity(food);
+  return ml && gramsPerMl && ml * gramsPerMl;
+}
+
+/** Returns grams per ml. A drink without a measured volume counts as water. */
+function findDensity(food: Food): number | undefined {
+  // The "cup" of a café drink is a serving of any size.
+  if (food.isRecipe && isDrink(food)) {
+    return 1;
+  }
+  for (const [unit, grams] of Object.entries(food.gramsByUnit)) {
+    const ml = ML_BY_VOLUME_UNIT[unit];
+    if (ml) {
+      return grams / ml;
     }
   }
-  return undefined;
+  return isDrink(food) ? 1 : undefined;
+}
+
+/** Scales the unit of "large bowl", or for "large" alone, whatever a bare number counts. */
+function convertSizedUnit(food: Food, sizedUnit: string): number | undefined {
+  const [size = '', typedUnit = null] = sizedUnit.split(' ');
+  const factor = FACTORS_BY_SIZE[size];
+  const unit = resolveUnit(food, { quantity: 1, unit: typedUnit });
+  const grams = factor && unit ? findGramsPerUnit(food, unit) : undefined;
+  return factor && grams && factor * grams;
+}
+
+function isDrink(food: Food): boolean {
+  return ['drink', 'alcohol'].includes(getFoodCategory(food.name) ?? '');
 }
 
 function formatAmount({ quantity, unit }: FoodAmount): string {

@@ -11,6 +11,8 @@ import { colors, radius, sizes, spacing } from '../../../theme';
 import { AppPressable } from '../../AppPressable';
 import { AppText } from '../../AppText';
 
+const NAME_DETAILS_START = /, | \(/;
+
 interface Props {
   item: CandidateItem;
   /** Follows the portion and the calories. */
@@ -23,13 +25,17 @@ interface Props {
 export function FoodOptionRow({ item, note = null, isAdded = false, onPress, onToggle }: Props) {
   const { t } = useTranslation();
   const { runAction } = useExclusiveAction(onToggle);
+  const [mainName = ''] = item.name.split(NAME_DETAILS_START);
   const kcal = item.kcal === null ? t('food.search.needsKcal') : formatKcal(item.kcal);
 
   return (
     <View style={styles.row}>
       <AppPressable onPress={() => onPress()} style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={3}>
-          {item.name}
+          {mainName}
+          <AppText color="textSecondary" style={styles.nameDetails}>
+            {item.name.slice(mainName.length)}
+          </AppText>
         </AppText>
         <AppText variant="caption" color="textTertiary">
           {joinDetails([formatPortionWithGrams(item), kcal, note])}
@@ -55,6 +61,8 @@ export function FoodOptionRow({ item, note = null, isAdded = false, onPress, onT
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1, paddingVertical: 11 },
+  // Nested text inherits the weight of its parent.
+  nameDetails: { fontWeight: '400' },
   toggle: { width: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
   circle: {
     padding: spacing.sm,

@@ -7,6 +7,7 @@ import { interpretFoodText } from '../../../domain/foods/interpretFoodText';
 import { loadFoodIndex } from '../../../domain/foods/loadFoodIndex';
 import { MAX_FOOD_TEXT_LENGTH } from '../../../domain/foods/parseFoodList';
 import type { CandidateItem } from '../../../domain/meals';
+import { useDependencies } from '../../../hooks/useDependencies';
 import { colors, radius, spacing } from '../../../theme';
 import { IconButton } from '../../IconButton';
 import { InlineTextInput } from '../InlineTextInput';
@@ -20,13 +21,14 @@ interface Props {
 
 export function FoodSearchField({ text, onChangeText, onSubmitList }: Props) {
   const { t } = useTranslation();
+  const { locale } = useDependencies();
 
   useEffect(() => {
     loadFoodIndex();
   }, []);
 
   async function submitText() {
-    const result = await interpretFoodText(text);
+    const result = await interpretFoodText(text, locale.getCountryCode());
     if (result.kind === 'list') {
       onSubmitList(result.items);
     }

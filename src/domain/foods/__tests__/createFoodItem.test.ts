@@ -41,6 +41,11 @@ it.each([
   [0.5, null, 'pizza', 300, '0.5 whole'],
   [3, null, 'pizza', 321, '3 slices'],
   [2, null, 'sugars', 8.4, '2 spoons'],
+  [250, 'ml', 'wine', 248.5, '250 ml'],
+  [1, 'handful', 'blueberries', 50, '1 handful'],
+  [3, 'large', 'strawberries', 50.4, '3 large'],
+  [1, 'small bowl', 'rice', 140, '1 small bowl'],
+  [10, null, 'm&ms', 9, '10 pieces'],
   [2, 'serving', 'rice', 316, '2 cups'],
 ])('converts %s %s of %s', async (quantity, unit, query, grams, portionLabel) => {
   const [food] = await findFoods(query);

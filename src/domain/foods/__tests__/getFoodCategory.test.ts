@@ -8,7 +8,7 @@ it.each([
   ['Carrot cake', 'sweet'],
   ['Mint ice cream', 'sweet'],
   ['Grilled salmon with rice', 'fish'],
-  ['Cheese, gouda', 'cheese'],
+  ['Gouda cheese', 'cheese'],
   ['Quick add', null],
 ])('categorises "%s" as %s', (name, category) => {
   expect(getFoodCategory(name)).toBe(category);

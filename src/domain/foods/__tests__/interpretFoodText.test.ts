@@ -42,14 +42,14 @@ it.each([
   expect(foods[0].name).toBe(expectedName);
 });
 
-it.each(['pork pie', 'waitrose hummus', 'peda'])(
+it.each(['eel pie', 'sabra hummus', 'pesa', 'chicken marsala', 'baked steak chunky'])(
   'marks the results for "%s" as approximate',
   async text => {
     expect(await interpretFoodText(text)).toMatchObject({ isApproximate: true });
   },
 );
 
-it.each(['chiken br', 'gouda', 'poached salmon'])(
+it.each(['chiken br', 'gouda', 'poached salmon', 'waitrose hummus'])(
   'does not mark the results for "%s" as approximate',
   async text => {
     expect(await interpretFoodText(text)).toMatchObject({ isApproximate: false });
@@ -72,19 +72,69 @@ it('gives a listed food without an amount its natural portion', async () => {
 });
 
 it('keeps an unmatched part as an item to complete', async () => {
-  const { items } = await interpretFoodText('2 eggs, 80 g haggis');
+  const { items } = await interpretFoodText('2 eggs, 80 g laverbread');
 
-  expect(items[1]).toMatchObject({ name: 'Haggis', grams: 80, kcal: null });
+  expect(items[1]).toMatchObject({ name: 'Laverbread', grams: 80, kcal: null });
 });
 
-it.each(['goat curry', 'sandwich', 'pork pie', 'hemp milk', 'peda'])(
+it.each(['crab curry', 'sandwich', 'sauce', 'hemp milk', 'diet root beer', 'orange cake'])(
   'does not guess a similar food for "%s" in a list',
   async name => {
-    const { items } = await interpretFoodText(`1 apple, ${name}`);
+    const { items } = await interpretFoodText(`1 pear, ${name}`);
 
     expect(items[1].kcal).toBeNull();
   },
 );
+
+it.each([
+  ['club sandwich and m&ms', ['Club sandwich', "M&M's"]],
+  ['chicken rice broccoli', ['Chicken breast', 'White rice, cooked', 'Broccoli']],
+  ['rajma chawal', ['Rajma', 'White rice, cooked']],
+  ['apple, ham mushroom onion pie', ['Apple', 'Ham mushroom onion pie']],
+  ['costa iced latte, salt and vinegar crisps', ['Latte', 'Potato chips']],
+])('lists the foods of "%s"', async (text, expectedNames) => {
+  const { items } = await interpretFoodText(text);
+
+  expect(items.map(item => item.name)).toEqual(expectedNames);
+});
+
+it.each([
+  ['eggs', '2 large'],
+  ['egg', '1 large'],
+  ['onions', '1 medium'],
+  ['grapes', '1 cup'],
+])('lists "%s" without an amount as %s', async (name, portionLabel) => {
+  const { items } = await interpretFoodText(`${name} and toast`);
+
+  expect(items[0].portionLabel).toBe(portionLabel);
+});
+
+it.each([
+  ['US', '1 pint', 475.2],
+  ['GB', '1 UK pint', 570.7],
+])('uses the pint of %s', async (countryCode, portionLabel, grams) => {
+  const { items } = await interpretFoodText('a pint of beer, peanuts', countryCode);
+
+  expect(items[0]).toMatchObject({ portionLabel, grams });
+});
+
+it.each([
+  ['chips', 'US', 'Potato chips'],
+  ['chips', 'GB', 'Thick-cut chips'],
+  ['biscuit', 'US', 'Buttermilk biscuit'],
+  ['tea', 'IN', 'Masala chai'],
+  ['tea without sugar', 'IN', 'Tea'],
+])('reads "%s" in %s as %s', async (text, countryCode, expectedName) => {
+  const { foods } = await interpretFoodText(text, countryCode);
+
+  expect(foods[0].name).toBe(expectedName);
+});
+
+it('does not give an amount without a food to the next food', async () => {
+  const { items } = await interpretFoodText('a pint, peanuts');
+
+  expect(items[1]).toMatchObject({ name: 'Peanuts', portionLabel: '1 handful' });
+});
 
 it('uses stated kcal instead of the table', async () => {
   const { items } = await interpretFoodText('pizza 600 kcal');

@@ -24,6 +24,19 @@ it.each([
   ['1 tbsp. olive oil', 'olive oil', 1, 'tbsp'],
   ['1 cup 2% milk', '2% milk', 1, 'cup'],
   ['glass of wine', 'wine', 1, 'glass'],
+  ['big bowl of pasta', 'pasta', 1, 'large bowl'],
+  ['330ml can of coke', 'coke', 330, 'ml'],
+  ['2-3 cookies', 'cookies', 2.5, null],
+  ['3 bacon rashers', 'bacon', 3, 'rasher'],
+  ['double vodka', 'vodka', 2, 'shot'],
+  ['a pint and a half of bitter', 'bitter', 1.5, 'pint'],
+  ['half of lager', 'lager', 0.5, 'pint'],
+  ['about 200g rice', 'rice', 200, 'g'],
+  ['1 pot noodle', 'pot noodle', 1, null],
+  ['omelette with 3 eggs', 'egg omelette', 3, null],
+  ['2 hot dogs w/ buns', 'hot dogs', 2, null],
+  ['a burrito with chicken', 'chicken burrito', 1, null],
+  ['1 turkey sandwich on wheat', 'turkey sandwich', 1, null],
   ['large banana', 'banana', 1, 'large'],
 ])('reads the amount in "%s"', (text, name, quantity, unit) => {
   expect(parseFoodList(text)).toEqual([{ name, amount: { quantity, unit }, kcal: null }]);
@@ -35,6 +48,8 @@ it.each([
   'half and half',
   '2% milk',
   '7up',
+  'chicken 65',
+  'chicken and ham pie',
   '6 inch sub',
   'cream of wheat',
   '1/0 avocado',
@@ -53,6 +68,12 @@ it.each([
   'eggs\ntoast',
   '2 eggs,3 toast',
   '2 eggs 3 toast',
+  'eggs 100g toast 50g',
+  'eggs 2 slices toast',
+  'eggs w/ toast',
+  'eggs n toast',
+  'I had eggs and toast for breakfast',
+  'lunch: eggs with a side of toast',
   '100 g eggs 2 slices toast',
 ])('splits %j into two foods', text => {
   expect(parseFoodList(text).map(part => part.name)).toEqual(['eggs', 'toast']);
@@ -74,6 +95,9 @@ it.each([
 it.each([
   ['steak and chips', 'fries'],
   ['sandwich and chips', 'chips'],
+  ['ham on rye', 'rye bread'],
+  ['coffee no sugar', 'black coffee'],
+  ['mocha no cream', 'no cream'],
   ['salt and pepper', 'black pepper'],
 ])('reads the last food of "%s" as %s', (text, name) => {
   expect(parseFoodList(text).at(-1).name).toBe(name);

@@ -1,0 +1,63 @@
+import type { CommonFoodRow } from './commonFoodRow';
+
+export const DESSERTS: CommonFoodRow[] = [
+  [
+    '19095',
+    'Ice cream',
+    { scoop: 66, cup: 132, bowl: 150 },
+    ['icecream', 'vanilla ice cream', 'gelato'],
+  ],
+  ['19270', 'Chocolate ice cream', { scoop: 66, cup: 132 }],
+  ['19293', 'Frozen yogurt', { cup: 144 }],
+  ['19183', 'Chocolate pudding', { pot: 108 }, ['pudding']],
+  ['19168', 'Custard', { serving: 140 }],
+  ['19193', 'Rice pudding', { pot: 113 }],
+  [{ milkPowder: 9, flour: 3, sugar: 17, ghee: 4 }, 'Gulab jamun', { piece: 45 }],
+  [{ flour: 8, sugar: 14, ghee: 4 }, 'Jalebi', { piece: 30 }],
+  [
+    { milk: 200, rawRice: 12, sugar: 16 },
+    'Kheer',
+    { bowl: 150, cup: 240 },
+    ['payasam', 'rice kheer'],
+  ],
+  ['21028', 'Ice cream cone', { cone: 120 }, ['soft serve', 'cornetto']],
+  ['01300', 'Ice cream bar', { bar: 80 }, ['magnum', 'choc ice']],
+  ['21033', 'Hot fudge sundae', { sundae: 179 }, ['sundae', 'ice cream sundae']],
+  ['21339', 'McFlurry', { serving: 285 }, ['oreo mcflurry']],
+  ['19283', 'Ice pop', { piece: 52 }, ['popsicle', 'ice lolly', 'freezer pop']],
+  ['19173', 'Gelatin dessert', { serving: 135, pot: 100 }, ['jello', 'jell o']],
+  [
+    { spongeCake: 30, creamCheese: 30, cream: 30, sugar: 12, espresso: 20 },
+    'Tiramisu',
+    { slice: 125 },
+  ],
+  [{ spongeCake: 30, custard: 70, cream: 25, strawberries: 35 }, 'Trifle', { serving: 160 }],
+  [
+    { flour: 28, sugar: 48, butter: 20, cream: 20, egg: 14 },
+    'Sticky toffee pudding',
+    { serving: 135 },
+  ],
+  [{ freshCheese: 14, sugar: 18 }, 'Rasgulla', { piece: 50 }],
+  [{ freshCheese: 16, milk: 60, sugar: 14 }, 'Rasmalai', { piece: 75 }, ['ras malai']],
+  [
+    { chickpeaFlour: 15, sugar: 15, ghee: 9 },
+    'Ladoo',
+    { piece: 40 },
+    ['laddu', 'besan ladoo', 'motichoor ladoo', 'mysore pak', 'soan papdi'],
+  ],
+  [{ milkPowder: 13, sugar: 11, ghee: 2 }, 'Barfi', { piece: 30 }, ['burfi', 'peda']],
+  [{ cashews: 7, sugar: 5 }, 'Kaju katli', { piece: 13 }],
+  [
+    { carrot: 110, milk: 90, sugar: 22, ghee: 11 },
+    'Gajar halwa',
+    { bowl: 150, cup: 220 },
+    ['carrot halwa', 'gajar ka halwa'],
+  ],
+  [
+    { semolina: 32, sugar: 32, ghee: 20 },
+    'Sooji halwa',
+    { bowl: 150, cup: 220 },
+    ['halwa', 'sheera'],
+  ],
+  [{ milk: 140, sugar: 14 }, 'Kulfi', { piece: 70 }],
+];
