@@ -1,20 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRegisterOpenSheet } from '../hooks/useOpenSheets';
+import { useSheetMotion } from '../hooks/useSheetMotion';
 import { colors, radius, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
-
-const SLIDE_DISTANCE = 240;
 
 interface Props {
   title: string;
@@ -43,16 +37,8 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   // A notification or link can push a screen over the one that holds the sheet.
   const isFocused = useIsFocused();
-  const progress = useSharedValue(0);
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
-  }));
-
+  const { backdropStyle, slideStyle, dragGesture } = useSheetMotion(onClose);
   useRegisterOpenSheet();
-  useEffect(() => {
-    progress.set(withTiming(1, { duration: 240, easing: Easing.out(Easing.cubic) }));
-  }, [progress]);
 
   return (
     <Modal
@@ -77,7 +63,11 @@ export function BottomSheet({
             onAccessibilityEscape={onClose}
             style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}
           >
-            <View style={styles.handle} />
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false}>
+                <View style={styles.handle} />
+              </View>
+            </GestureDetector>
             <ScrollView
               bounces={false}
               keyboardShouldPersistTaps="handled"

@@ -8,13 +8,15 @@ interface Props {
   title: string;
   message?: string;
   hasUnsavedChanges: boolean;
+  /** The form's buttons, which stay above the keyboard. */
+  footer?: ReactNode;
   onClose: () => void;
   /** Unmounted during the question, so the form's state belongs in the parent. */
   children: ReactNode;
 }
 
 /** A `BottomSheet` that asks, as a step of the same sheet, before it discards unsaved changes. */
-export function FormSheet({ title, message, hasUnsavedChanges, onClose, children }: Props) {
+export function FormSheet({ title, message, hasUnsavedChanges, footer, onClose, children }: Props) {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const resumeEditing = () => setIsConfirmingDiscard(false);
@@ -40,7 +42,7 @@ export function FormSheet({ title, message, hasUnsavedChanges, onClose, children
       <Button label={t('common.keepEditing')} variant="secondary" onPress={resumeEditing} />
     </BottomSheet>
   ) : (
-    <BottomSheet title={title} message={message} onClose={requestClose}>
+    <BottomSheet title={title} message={message} footer={footer} onClose={requestClose}>
       {children}
     </BottomSheet>
   );

@@ -5,7 +5,6 @@ import { useNumberField } from '../../hooks/useNumberField';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { useUpdateProfileMutation } from '../../store/endpoints/profileEndpoints';
 import { useProfile } from '../../store/hooks';
-import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { FormSheet } from '../FormSheet';
@@ -51,6 +50,12 @@ export function GoalEditorSheet({ goalName, onClose }: Props) {
       hasUnsavedChanges={field.value !== profile[goalName]}
       title={title}
       message={t(`goals.${goalName}.message`)}
+      footer={
+        <>
+          {isError && <Notice message={t('common.saveFailed')} />}
+          <Button label={t('common.save')} onPress={saveGoal} />
+        </>
+      }
       onClose={onClose}
     >
       <NumberField
@@ -73,8 +78,6 @@ export function GoalEditorSheet({ goalName, onClose }: Props) {
           ))}
         </View>
       )}
-      {isError && <Notice message={t('common.saveFailed')} />}
-      <Button label={t('common.save')} onPress={saveGoal} style={styles.saveButton} />
     </FormSheet>
   );
 }
@@ -82,5 +85,4 @@ export function GoalEditorSheet({ goalName, onClose }: Props) {
 const styles = StyleSheet.create({
   input: { minHeight: 64, fontSize: 28, fontWeight: '700' },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  saveButton: { marginTop: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type { LocalDate } from '../../domain/dates';
 import type { WeightEntry } from '../../domain/weight';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useToast } from '../../hooks/useToast';
 import { formatShortDate } from '../../i18n/formatDates';
 import { formatWeight } from '../../i18n/formatNumbers';
@@ -31,6 +32,7 @@ export function LogWeightSheet({ entry, onDelete, onClose }: Props) {
   const { weightUnit } = useProfile();
   const today = useToday();
   const showToast = useToast();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { data: recentWeights } = useListRecentWeightsQuery();
   const [saveEntry, { isError }] = useSaveWeightEntryMutation();
 
@@ -84,15 +86,19 @@ export function LogWeightSheet({ entry, onDelete, onClose }: Props) {
     <FormSheet
       title={t(entry ? 'weight.form.editTitle' : 'weight.logWeight')}
       hasUnsavedChanges={field.isEdited || pickedDate !== null}
+      footer={
+        <>
+          {errorNotice}
+          <Button label={t('common.save')} onPress={() => saveWeight({ canReplace: false })} />
+          {onDelete && !isKeyboardVisible && (
+            <Button label={t('weight.form.delete')} variant="destructive" onPress={onDelete} />
+          )}
+        </>
+      }
       onClose={onClose}
     >
       <WeightStepper label={t('weight.form.weight')} isLabelHidden field={field} step={0.1} />
       <WeightDateField date={date} onChange={setPickedDate} />
-      {errorNotice}
-      <Button label={t('common.save')} onPress={() => saveWeight({ canReplace: false })} />
-      {onDelete && (
-        <Button label={t('weight.form.delete')} variant="destructive" onPress={onDelete} />
-      )}
     </FormSheet>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type { DatedWeight } from '../../domain/weight';
 import { createWeightTarget, isAtTarget, type WeightTarget } from '../../domain/weightTarget';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { validateFields } from '../../hooks/useNumberField';
 import { useToast } from '../../hooks/useToast';
 import { formatWeight } from '../../i18n/formatNumbers';
@@ -27,6 +28,7 @@ export function WeightTargetSheet({ target, latestWeight, onClose }: Props) {
   const { weightUnit } = useProfile();
   const today = useToday();
   const showToast = useToast();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [saveEntry, entryMutation] = useSaveWeightEntryMutation();
   const [updateProfile, profileMutation] = useUpdateProfileMutation();
 
@@ -95,6 +97,22 @@ export function WeightTargetSheet({ target, latestWeight, onClose }: Props) {
           : t('weight.target.latestMessage', { weight: formatWeight(latestWeight.kg, weightUnit) })
       }
       hasUnsavedChanges={isEdited}
+      footer={
+        <>
+          {targetField.kg === refusedKg && <Notice message={t('weight.target.equalsCurrent')} />}
+          {(entryMutation.isError || profileMutation.isError) && (
+            <Notice message={t('common.saveFailed')} />
+          )}
+          <Button label={t('weight.target.save')} onPress={saveTarget} />
+          {target && !isKeyboardVisible && (
+            <Button
+              label={t('weight.target.remove')}
+              variant="destructive"
+              onPress={removeTarget}
+            />
+          )}
+        </>
+      }
       onClose={onClose}
     >
       {latestWeight === null && (
@@ -106,14 +124,6 @@ export function WeightTargetSheet({ target, latestWeight, onClose }: Props) {
         field={targetField}
         step={0.5}
       />
-      {targetField.kg === refusedKg && <Notice message={t('weight.target.equalsCurrent')} />}
-      {(entryMutation.isError || profileMutation.isError) && (
-        <Notice message={t('common.saveFailed')} />
-      )}
-      <Button label={t('weight.target.save')} onPress={saveTarget} />
-      {target && (
-        <Button label={t('weight.target.remove')} variant="destructive" onPress={removeTarget} />
-      )}
     </FormSheet>
   );
 }

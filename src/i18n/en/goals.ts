@@ -19,7 +19,7 @@ export const goals = {
   kcalTarget: {
     title: 'Calorie target',
     fieldLabel: 'Calories a day',
-    message: 'How much you aim to eat in a day.',
+    message: 'How much you aim to eat in a day, from today on.',
   },
   suggestion: {
     title: 'Suggested: {{kcal}}',
