@@ -133,9 +133,9 @@ test('Add meal by typing', async ({ page }) => {
 
   for (const [text, expectedText, name] of [
     ['chiken', 'Results', 'results'],
-    ['beef chuck', /^Beef, chuck/, 'long-names'],
+    ['beef chuck', /^Beef chuck/, 'long-names'],
     ['curry', 'Chicken curry', 'recipes'],
-    ['pork pie', 'Similar foods', 'similar-foods'],
+    ['eel pie', 'Similar foods', 'similar-foods'],
     ['zzqx', 'No foods found', 'no-results'],
     ['2 eggs, 150 g rice and a banana', 'Review', 'typed-list'],
     ['2 eggs, 1 zzqx', 'Add calories', 'typed-list-incomplete'],

@@ -82,9 +82,9 @@ it('opens Review when the return key is pressed on a list', async () => {
 });
 
 it('says when the results only resemble the query', async () => {
-  await openAddMeal('pork pie');
+  await openAddMeal('eel pie');
 
-  expect(await screen.findByText('No match for “pork pie”')).toBeOnTheScreen();
+  expect(await screen.findByText('No match for “eel pie”')).toBeOnTheScreen();
 });
 
 it('hides Done while typed text is not logged', async () => {
