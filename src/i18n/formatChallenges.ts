@@ -8,6 +8,7 @@ import { calculateLeadSteps, getChallengeStatus, getParticipant } from '../domai
 import { countDaysBetween, type DateRange, type LocalDate } from '../domain/dates';
 import { formatDateRange } from './formatDates';
 import { formatNumber } from './formatNumbers';
+import { joinDetails } from './joinDetails';
 import { i18n } from '.';
 
 // Hermes has no Intl.PluralRules for ordinals. No rank is above 20, so only these are irregular.
@@ -23,10 +24,6 @@ export function formatStepTotal(stepCount: number): string {
 
 export function formatParticipantName(participant: Participant, userId: string): string {
   return participant.userId === userId ? i18n.t('challenges.you') : participant.displayName;
-}
-
-export function formatPair(first: string, second: string): string {
-  return i18n.t('challenges.pair', { first, second });
 }
 
 /** "Starts in 24 days", "3 days left" or "Ended". */
@@ -47,7 +44,7 @@ export function formatCountdown(range: DateRange, today: LocalDate): string {
 
 /** "Jan 4 – 10 · 3 days left" */
 export function formatSchedule(range: DateRange, today: LocalDate): string {
-  return formatPair(formatDateRange(range, today), formatCountdown(range, today));
+  return joinDetails([formatDateRange(range, today), formatCountdown(range, today)]);
 }
 
 /** "2nd of 5" */
@@ -71,7 +68,7 @@ function formatStanding(challenge: Challenge, userId: string): string {
   const lead = i18n.t(`challenges.standing.${leadSteps === 0 ? 'tied' : direction}`, {
     steps: formatNumber(Math.abs(leadSteps)),
   });
-  return formatPair(formatRanking(challenge, userId), lead);
+  return joinDetails([formatRanking(challenge, userId), lead]);
 }
 
 /** The user's result in an ended challenge: "You won · 281,940 steps". */
@@ -81,12 +78,12 @@ function formatResult(challenge: Challenge, userId: string): string {
   }
   const ranking = formatRanking(challenge, userId);
   if (!challenge.isFinal) {
-    return formatPair(ranking, i18n.t('challenges.standing.provisional'));
+    return joinDetails([ranking, i18n.t('challenges.standing.provisional')]);
   }
-  return formatPair(
+  return joinDetails([
     hasWonChallenge(challenge, userId) ? i18n.t('challenges.standing.won') : ranking,
     formatStepTotal(getParticipant(challenge, userId).totalSteps),
-  );
+  ]);
 }
 
 /** One line below the challenge's name in a list. */
@@ -97,10 +94,10 @@ export function formatChallengeSummary(
 ): string {
   switch (getChallengeStatus(challenge, today)) {
     case 'upcoming':
-      return formatPair(
+      return joinDetails([
         formatCountdown(challenge, today),
         i18n.t('challenges.list.joined', { participantCount: challenge.participantCount }),
-      );
+      ]);
     case 'active':
       return formatStanding(challenge, userId);
     case 'ended':

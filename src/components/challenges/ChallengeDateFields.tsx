@@ -7,8 +7,8 @@ import { MAX_CHALLENGE_DAY_COUNT } from '../../../contract/challengeDates';
 import { getChallengeRange, getDayNumber } from '../../domain/challenges';
 import { type DateRange, toLocalDate, toStartOfDay } from '../../domain/dates';
 import { useDependencies } from '../../hooks/useDependencies';
-import { formatPair } from '../../i18n/formatChallenges';
 import { formatDate, formatRelativeDate } from '../../i18n/formatDates';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
@@ -67,10 +67,10 @@ export function ChallengeDateFields({ range, onChange }: Props) {
             icon={icon}
             color={color}
             title={t(`challenges.create.${name}`)}
-            value={formatPair(
+            value={joinDetails([
               formatDate(range[name], 'shortWeekday'),
               formatRelativeDate(range[name], today),
-            )}
+            ])}
             onPress={() => {
               Keyboard.dismiss();
               setOpenField(name);

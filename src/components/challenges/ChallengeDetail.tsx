@@ -29,7 +29,10 @@ export function ChallengeDetail({ challengeId }: Props) {
   const challenge = cache?.challenges.find(({ id }) => id === challengeId);
 
   if (!cache || !challenge) {
-    return refreshQuery.error?.code === 'challenge_not_found' ? (
+    const { error, isFetching } = refreshQuery;
+    // An invite link can open a second copy of this screen, in which the user then leaves.
+    const hasLeft = cache && !error && !isFetching;
+    return hasLeft || error?.code === 'challenge_not_found' ? (
       <ChallengeNotFound cause="membership" />
     ) : (
       <Screen header={<ScreenHeader />}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Challenge, MIN_PARTICIPANT_COUNT } from '../../../contract/challenges';
 import { getChallengeStatus } from '../../domain/challenges';
-import { formatCountdown, formatWinners } from '../../i18n/formatChallenges';
+import { formatWinners } from '../../i18n/formatChallenges';
 import { formatDate } from '../../i18n/formatDates';
 import { useToday } from '../../store/hooks';
 import { spacing } from '../../theme';
@@ -43,10 +43,10 @@ export function ChallengeHero({ challenge, userId }: Props) {
       <Card tint="weight" isLarge>
         <EmptyState
           illustration={<IconTile icon={CalendarDays} color="weight" size={64} />}
-          title={formatCountdown(challenge, today)}
-          message={t('challenges.detail.upcomingMessage', {
+          title={t('challenges.detail.upcomingTitle', {
             date: formatDate(challenge.startDate, 'shortWeekdayMonthDay'),
           })}
+          message={t('challenges.detail.upcomingMessage')}
         />
       </Card>
     );

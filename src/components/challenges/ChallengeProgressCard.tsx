@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Challenge, MIN_PARTICIPANT_COUNT } from '../../../contract/challenges';
 import { getDayNumber, getParticipant } from '../../domain/challenges';
-import { formatPair, formatRanking } from '../../i18n/formatChallenges';
+import { formatRanking } from '../../i18n/formatChallenges';
 import { formatDateRange } from '../../i18n/formatDates';
 import { formatNumber } from '../../i18n/formatNumbers';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -40,10 +41,10 @@ export function ChallengeProgressCard({ challenge, userId }: Props) {
         <View style={styles.title}>
           <AppText variant="heading">{challenge.name}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatPair(
+            {joinDetails([
               formatDateRange(challenge, today),
               t('challenges.timing.dayOf', { dayNumber, dayCount }),
-            )}
+            ])}
           </AppText>
         </View>
         {challenge.participants.length < MIN_PARTICIPANT_COUNT ? (

@@ -48,13 +48,7 @@ export function JoinAction({ invite, inviteCode, onInviteOutdated }: Props) {
   const isFull = invite.participantCount >= MAX_PARTICIPANT_COUNT;
   return (
     <>
-      {isFull && (
-        <Notice
-          color="achievement"
-          icon={Users}
-          message={t('challenges.join.full', { maxCount: MAX_PARTICIPANT_COUNT })}
-        />
-      )}
+      {isFull && <Notice color="achievement" icon={Users} message={t('challenges.join.full')} />}
       {!isOutdatedInviteError(joinRequest.error?.code) && (
         <RequestErrorNotice error={joinRequest.error} />
       )}

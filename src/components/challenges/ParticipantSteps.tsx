@@ -2,7 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Challenge, Participant } from '../../../contract/challenges';
-import { formatPair, formatParticipantName, formatRanking } from '../../i18n/formatChallenges';
+import { formatParticipantName, formatRanking } from '../../i18n/formatChallenges';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useGetCachedLeaderboardQuery } from '../../store/endpoints/challengeEndpoints';
 import { spacing } from '../../theme';
 import { Avatar } from '../account/Avatar';
@@ -39,7 +40,7 @@ export function ParticipantSteps({ challenge, participant, userId }: Props) {
             {formatParticipantName(participant, userId)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {entry ? formatPair(ranking, formatLastUpdate(entry.updatedAtMs)) : ranking}
+            {entry ? joinDetails([ranking, formatLastUpdate(entry.updatedAtMs)]) : ranking}
           </AppText>
         </View>
       </View>

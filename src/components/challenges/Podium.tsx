@@ -17,7 +17,7 @@ interface Props {
   userId: string;
 }
 
-/** Tied participants stand equally high. Screen readers get the leaderboard below it instead. */
+/** Tied participants have equal block heights. Screen readers get the leaderboard instead. */
 export function Podium({ participants, userId }: Props) {
   const { t } = useTranslation();
   const leaders = participants.filter(({ rank }) => rank <= COLUMN_INDEXES.length);

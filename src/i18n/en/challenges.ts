@@ -1,7 +1,6 @@
 export const challenges = {
   title: 'Challenges',
   you: 'You',
-  pair: '{{first}} · {{second}}',
   steps_one: '{{value}} step',
   steps_other: '{{value}} steps',
   days_one: '{{count}} day',
@@ -80,12 +79,11 @@ export const challenges = {
     submit: 'Join',
     member: "You're already in this challenge.",
     open: 'Open challenge',
-    full: 'This challenge is full. It has room for {{maxCount}} people.',
+    full: 'This challenge is full.',
   },
   notFound: {
     title: 'Challenge not found',
-    invite:
-      'The challenge may have ended, or the code may be mistyped. Ask your friend for a new link.',
+    invite: 'It has ended, or the code is mistyped. Ask your friend for a new link.',
     membership: "You're no longer in this challenge.",
     action: 'See my challenges',
   },
@@ -98,7 +96,8 @@ export const challenges = {
     owner: 'Organiser',
     moreTied: '{{tiedCount}} more tied for {{rank}}',
     waitingMessage: 'A challenge takes two. Share the link, or give a friend this code.',
-    upcomingMessage: 'Steps count from {{date}}. Until then, bring more friends.',
+    upcomingTitle: 'Starts {{date}}',
+    upcomingMessage: 'Steps count from midnight. Until then, bring more friends.',
     stepsOff: "Steps are off on this phone, so new steps aren't added here.",
     provisional: 'Provisional result. Late steps can still arrive for a day or two.',
     finalResult: 'Final result',

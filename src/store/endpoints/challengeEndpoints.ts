@@ -39,29 +39,27 @@ export const challengeRecordApi = localApi.injectEndpoints({
 // Besides the cache, a request can store new steps, award the win badge or end the session (401).
 const onQueryStarted = invalidateLocalTags(['Account', 'Badges', 'Challenges', 'Steps']);
 
-export const challengeServerApi = externalApi
-  .enhanceEndpoints({ addTagTypes: ['Leaderboard'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      // The two refreshes are queries, so that screens and the timer share a request and its error.
-      syncChallenges: build.query({ queryFn: toQueryFn(syncChallenges), onQueryStarted }),
-      refreshLeaderboard: build.query({
-        queryFn: toQueryFn(refreshLeaderboard),
-        providesTags: ['Leaderboard'],
-        keepUnusedDataFor: 0,
-        onQueryStarted,
-      }),
-      getInvite: build.query({
-        queryFn: toQueryFn(getInvite),
-        keepUnusedDataFor: 0,
-        onQueryStarted,
-      }),
-      createChallenge: build.mutation({ queryFn: toQueryFn(createChallenge), onQueryStarted }),
-      joinChallenge: build.mutation({ queryFn: toQueryFn(joinChallenge), onQueryStarted }),
-      leaveChallenge: build.mutation({ queryFn: toQueryFn(leaveChallenge), onQueryStarted }),
-      removeParticipant: build.mutation({ queryFn: toQueryFn(removeParticipant), onQueryStarted }),
+export const challengeServerApi = externalApi.injectEndpoints({
+  endpoints: build => ({
+    // The two refreshes are queries, so that screens and the timer share a request and its error.
+    syncChallenges: build.query({ queryFn: toQueryFn(syncChallenges), onQueryStarted }),
+    refreshLeaderboard: build.query({
+      queryFn: toQueryFn(refreshLeaderboard),
+      providesTags: ['Leaderboard'],
+      keepUnusedDataFor: 0,
+      onQueryStarted,
     }),
-  });
+    getInvite: build.query({
+      queryFn: toQueryFn(getInvite),
+      keepUnusedDataFor: 0,
+      onQueryStarted,
+    }),
+    createChallenge: build.mutation({ queryFn: toQueryFn(createChallenge), onQueryStarted }),
+    joinChallenge: build.mutation({ queryFn: toQueryFn(joinChallenge), onQueryStarted }),
+    leaveChallenge: build.mutation({ queryFn: toQueryFn(leaveChallenge), onQueryStarted }),
+    removeParticipant: build.mutation({ queryFn: toQueryFn(removeParticipant), onQueryStarted }),
+  }),
+});
 
 export const {
   useGetChallengeCacheQuery,

@@ -10,9 +10,13 @@ import type { StartListening } from '../rootReducer';
 const SYNC_INTERVAL_MS = 30 * MINUTE_MS;
 
 const { setPendingInvite } = challengeRecordApi.endpoints;
-const { syncChallenges } = challengeServerApi.endpoints;
+const { refreshLeaderboard, syncChallenges } = challengeServerApi.endpoints;
 const syncIntervalElapsed = createAction('challenges/syncIntervalElapsed');
 const isSyncDue = isAnyOf(appActivated, syncIntervalElapsed);
+
+function startSync() {
+  return syncChallenges.initiate(undefined, { subscribe: false, forceRefetch: true });
+}
 
 export function addChallengeListeners(startListening: StartListening): void {
   let cancelTimer: Unsubscribe | undefined;
@@ -32,7 +36,17 @@ export function addChallengeListeners(startListening: StartListening): void {
       if (await pause(getSession(extra))) {
         // Refreshes a leaderboard that is on screen.
         dispatch(challengeServerApi.util.invalidateTags(['Leaderboard']));
-        dispatch(syncChallenges.initiate(undefined, { subscribe: false, forceRefetch: true }));
+        dispatch(startSync());
+      }
+    },
+  });
+
+  // The server is reachable again, so Today and the list need not stay marked stale.
+  startListening({
+    matcher: refreshLeaderboard.matchFulfilled,
+    effect(_, { dispatch, getState }) {
+      if (syncChallenges.select(undefined)(getState()).isError) {
+        dispatch(startSync());
       }
     },
   });

@@ -167,6 +167,16 @@ describe('leaving', () => {
     expect(screen.queryByText('New Year Miles')).not.toBeOnTheScreen();
   });
 
+  it('updates the same challenge lower in the stack', async () => {
+    const { links } = await openDetail();
+    await runAndSettle(() => links.receiveUrl('stepmint://join/K7M2QX9P'));
+    await pressButton('Open challenge');
+
+    await leaveChallenge();
+
+    expect(await screen.findByText("You're no longer in this challenge.")).toBeOnTheScreen();
+  });
+
   it('reports a failed request', async () => {
     const { api } = await openDetail();
     api.challenges.failureCode = 'network';

@@ -43,6 +43,18 @@ it("marks Today's standing stale after a failed sync", async () => {
   expect(await screen.findByText(/Not up to date · as of 12:00/)).toBeOnTheScreen();
 });
 
+it("clears Today's stale mark once a leaderboard has refreshed", async () => {
+  const { api, clock } = await startWithChallenge();
+  api.challenges.failureCode = 'timeout';
+  await runAndSettle(() => clock.advanceBy(30 * MINUTE_MS));
+  api.challenges.failureCode = null;
+
+  await pressButton('New Year Miles');
+  await pressButton('Back');
+
+  expect(await screen.findByText('2nd of 2 · 1,930 behind the lead')).toBeOnTheScreen();
+});
+
 it('dates a stale list that was fetched on an earlier day', async () => {
   const { clock, networkStatus } = await startWithChallenge();
   await runAndSettle(() => networkStatus.setOnline(false));
