@@ -1,5 +1,5 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
@@ -16,18 +16,18 @@ import { spacing, textVariants } from '../../theme';
 import { Button } from '../Button';
 import { FormCard } from '../FormCard';
 import { Notice } from '../Notice';
+import { ScreenHeader } from '../ScreenHeader';
 import { TextField } from '../TextField';
 import { TextLink } from '../TextLink';
 import { RequestErrorNotice } from './RequestErrorNotice';
 import { SignInPage } from './SignInPage';
 
 interface Props {
-  header: ReactNode;
   email: string;
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ header, email, onChangeEmail }: Props) {
+export function CodeStep({ email, onChangeEmail }: Props) {
   const { t } = useTranslation();
   const [signIn, signInRequest] = useSignInMutation();
   const [requestCode, resendRequest] = useRequestSignInCodeMutation();
@@ -65,7 +65,7 @@ export function CodeStep({ header, email, onChangeEmail }: Props) {
 
   return (
     <SignInPage
-      header={header}
+      header={<ScreenHeader onExit={onChangeEmail} />}
       icon={MailCheck}
       title={t('account.code.title')}
       message={t('account.code.message', {

@@ -13,7 +13,7 @@ export function SignInFlow({ header, isInvite, expiredEmail }: Props) {
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   if (isCodeSent) {
-    return <CodeStep header={header} email={email} onChangeEmail={() => setIsCodeSent(false)} />;
+    return <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />;
   }
   return (
     <EmailStep

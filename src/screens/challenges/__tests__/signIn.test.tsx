@@ -49,6 +49,15 @@ it('refuses text that is not an email address', async () => {
   expect(screen.getByText('Enter an email address, like you@example.com.')).toBeOnTheScreen();
 });
 
+it('returns to the typed address on Back from the code step', async () => {
+  await openSignIn();
+  await submitEmail('alex@example.con');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('alex@example.con');
+});
+
 it('refuses a wrong code', async () => {
   await openSignIn();
   await submitEmail();
