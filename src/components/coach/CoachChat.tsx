@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useIsOnline } from '../../store/hooks';
 import { spacing } from '../../theme';
 import { EmptyState } from '../EmptyState';
@@ -24,6 +25,7 @@ export function CoachChat() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isNarrow = useIsNarrowScreen();
   const chat = useCoachChat();
   const { messages, messagesQuery, unansweredQuestionId, askQuestion } = chat;
   const hasMessages = messages !== undefined && messages.length > 0;
@@ -73,7 +75,7 @@ export function CoachChat() {
       {messages?.length === 0 && (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
           <EmptyState
-            illustration={<IconTile icon={Sparkles} color="coach" size={64} />}
+            illustration={!isNarrow && <IconTile icon={Sparkles} color="coach" size={64} />}
             title={t('coach.emptyTitle')}
             message={t('coach.emptyMessage')}
           >

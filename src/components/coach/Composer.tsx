@@ -3,7 +3,6 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_COACH_QUESTION_LENGTH } from '../../../contract/coach';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { colors, radius, sizes, spacing, textVariants } from '../../theme';
 import { AppPressable } from '../AppPressable';
@@ -25,11 +24,12 @@ export function Composer({ suggestions, isDisabled, onSend }: Props) {
   const isSavedRef = useRef(false);
   const question = text.trim();
   const isTooLong = question.length > MAX_COACH_QUESTION_LENGTH;
-  const { runAction: sendQuestion } = useExclusiveAction(async () => {
+
+  async function sendQuestion() {
     if (await onSend(question)) {
       setText('');
     }
-  });
+  }
 
   return (
     <>

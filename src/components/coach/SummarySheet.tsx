@@ -17,31 +17,38 @@ interface Props {
 export function SummarySheet({ hasConsent, onChangeConsent, onClose }: Props) {
   const { t } = useTranslation();
   const summaryQuery = useGetCoachSummaryQuery(useToday());
+  const summary = summaryQuery.data;
 
   return (
     <BottomSheet
       title={t('coach.consent.sheetTitle', { dayCount: COACH_SUMMARY_DAY_COUNT })}
       message={t(hasConsent ? 'coach.consent.onMessage' : 'coach.consent.offMessage')}
       onClose={onClose}
-    >
-      {summaryQuery.data ? (
+      footer={
         <>
-          <SummaryGoals summary={summaryQuery.data} />
-          <SummaryTable summary={summaryQuery.data} />
+          {summary && (
+            <Button
+              label={t(hasConsent ? 'coach.consent.stop' : 'coach.consent.share')}
+              variant={hasConsent ? 'destructive' : 'primary'}
+              onPress={() => onChangeConsent(!hasConsent)}
+            />
+          )}
           <Button
-            label={t(hasConsent ? 'coach.consent.stop' : 'coach.consent.share')}
-            variant={hasConsent ? 'destructive' : 'primary'}
-            onPress={() => onChangeConsent(!hasConsent)}
+            label={t(hasConsent ? 'common.done' : 'coach.consent.notNow')}
+            variant="secondary"
+            onPress={onClose}
           />
+        </>
+      }
+    >
+      {summary ? (
+        <>
+          <SummaryGoals summary={summary} />
+          <SummaryTable summary={summary} />
         </>
       ) : (
         <QueryFallback query={summaryQuery} />
       )}
-      <Button
-        label={t(hasConsent ? 'common.done' : 'coach.consent.notNow')}
-        variant="secondary"
-        onPress={onClose}
-      />
     </BottomSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { v4 as createUuid } from 'uuid';
@@ -19,6 +19,7 @@ export function useCoachChat() {
   const messages = useMemo(() => messagesQuery.data?.pages.flat(), [messagesQuery.data]);
   const unansweredQuestionId = messages?.[0]?.role === 'user' ? messages[0].id : undefined;
   const [saveQuestion, saveState] = useSaveCoachQuestionMutation();
+  const isSavingRef = useRef(false);
   // Keyed by the question, so that the request's state survives leaving the screen.
   const [, replyState] = useRequestCoachReplyMutation({ fixedCacheKey: unansweredQuestionId });
 
@@ -30,10 +31,15 @@ export function useCoachChat() {
     }
   }
 
-  /** Returns whether the question was stored. */
+  /** Returns whether the question was stored. It ignores a second press before the next render. */
   async function askQuestion(text: string): Promise<boolean> {
+    if (isSavingRef.current) {
+      return false;
+    }
+    isSavingRef.current = true;
     const id = createUuid();
     const { error } = await saveQuestion({ id, text });
+    isSavingRef.current = false;
     if (!error) {
       requestReply(id);
     }

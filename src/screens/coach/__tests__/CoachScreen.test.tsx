@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { blockWrites } from '../../../test-utils/blockWrites';
 import {
   enterText,
@@ -50,6 +50,22 @@ describe('asking', () => {
       { role: 'user', text: 'How can I walk more?' },
     ]);
   });
+
+  it.each(['Send', 'How can I walk more?'])(
+    'sends one question for two presses on "%s"',
+    async name => {
+      const { api } = await openCoach();
+      await enterText('Ask your coach', QUESTION);
+      const button = screen.getByRole('button', { name });
+
+      await runAndSettle(() => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+      });
+
+      expect(api.coach.requests).toHaveLength(1);
+    },
+  );
 
   it('refuses a question over the length limit', async () => {
     await openCoach();
