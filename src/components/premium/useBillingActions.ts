@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { PremiumPlan } from '../../../contract/premium';
 import type { BillingOutcome, BillingResult } from '../../services/premium/purchases';
 import {
+  useOpenSubscriptionSettingsMutation,
   usePurchasePlanMutation,
   useRestorePurchasesMutation,
 } from '../../store/endpoints/premiumEndpoints';
@@ -9,10 +10,11 @@ import {
 export type BillingStatus =
   BillingOutcome | 'idle' | 'purchasing' | 'restoring' | 'storeUnavailable';
 
-/** Runs one purchase or restore at a time. `status` describes the latest of them. */
+/** Runs one purchase or restore at a time. `status` describes the latest action. */
 export function useBillingActions() {
   const [requestPurchase] = usePurchasePlanMutation();
   const [requestRestore] = useRestorePurchasesMutation();
+  const [requestSettings] = useOpenSubscriptionSettingsMutation();
   const [status, setStatus] = useState<BillingStatus>('idle');
 
   async function runRequest(
@@ -27,8 +29,15 @@ export function useBillingActions() {
     setStatus(data?.outcome ?? 'storeUnavailable');
   }
 
+  async function openSubscriptionSettings() {
+    const { error } = await requestSettings();
+    setStatus(error ? 'storeUnavailable' : 'idle');
+  }
+
   return {
     status,
+    resetStatus: () => setStatus('idle'),
+    openSubscriptionSettings,
     purchasePlan: (plan: PremiumPlan) => runRequest('purchasing', () => requestPurchase(plan)),
     restorePurchases: () => runRequest('restoring', requestRestore),
   };

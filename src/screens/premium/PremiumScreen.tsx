@@ -14,28 +14,28 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { FREE_ANALYSIS_COUNT } from '../../domain/analysisAllowance';
 import type { ScreenProps } from '../../navigation/routes';
-import { useOpenSubscriptionSettingsMutation } from '../../store/endpoints/premiumEndpoints';
 import { useAppSelector } from '../../store/hooks';
 
 export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   const { t } = useTranslation();
   const entitlement = useAppSelector(state => state.entitlement);
-  const { status, restorePurchases } = useBillingActions();
-  const [openSubscriptionSettings, { isError }] = useOpenSubscriptionSettingsMutation();
+  const { status, resetStatus, openSubscriptionSettings, restorePurchases } = useBillingActions();
+
+  function openPaywall() {
+    resetStatus();
+    navigation.navigate('Paywall', { reason: 'settings' });
+  }
 
   return (
     <Screen
       header={<ScreenHeader title={t('premium.title')} />}
       footer={
         <>
-          <BillingNotice status={isError && status === 'idle' ? 'storeUnavailable' : status} />
+          <BillingNotice status={status} />
           {entitlement ? (
             <Button label={t('premium.manage')} onPress={openSubscriptionSettings} />
           ) : (
-            <Button
-              label={t('premium.seePlans')}
-              onPress={() => navigation.navigate('Paywall', { reason: 'settings' })}
-            />
+            <Button label={t('premium.seePlans')} onPress={openPaywall} />
           )}
         </>
       }

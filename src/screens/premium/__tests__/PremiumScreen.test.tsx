@@ -39,6 +39,17 @@ it('shows a restored plan', async () => {
   expect(screen.getByText('Yearly')).toBeOnTheScreen();
 });
 
+it('no longer says "Nothing to restore" after a purchase', async () => {
+  await openPremium();
+  await pressButton('Restore purchases');
+
+  await pressButton('See plans');
+  await pressButton('Subscribe for $29.99 a year');
+
+  await screen.findByRole('button', { name: 'Manage subscription' });
+  expect(screen.queryByText(/^Nothing to restore/)).not.toBeOnTheScreen();
+});
+
 it('says when a restore cannot reach the store', async () => {
   await openPremium({ isStoreAvailable: false });
 
