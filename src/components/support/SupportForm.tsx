@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MAX_SUPPORT_MESSAGE_LENGTH } from '../../../contract/support';
 import { parseEmail } from '../../../contract/text';
 import type { SupportDraft } from '../../db/records/supportDraftRecord';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useParsedField } from '../../hooks/useParsedField';
 import { formatNumber } from '../../i18n/formatNumbers';
 import {
@@ -29,6 +30,7 @@ interface Props {
 
 export function SupportForm({ savedDraft, prefilledMessage = '', onSent }: Props) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const [sendRequest, { error: sendError }] = useSendSupportRequestMutation();
   const [saveDraft] = useSaveSupportDraftMutation();
   const addressField = useParsedField({
@@ -110,7 +112,7 @@ export function SupportForm({ savedDraft, prefilledMessage = '', onSent }: Props
           value={messageText}
           onChangeText={changeMessage}
           error={getMessageError()}
-          inputStyle={styles.messageInput}
+          inputStyle={[styles.messageInput, isNarrow && styles.shortInput]}
         />
       </FormCard>
       <SectionFootnote text={t('support.privacyNote')} />
@@ -121,4 +123,6 @@ export function SupportForm({ savedDraft, prefilledMessage = '', onSent }: Props
 
 const styles = StyleSheet.create({
   messageInput: { minHeight: 150, maxHeight: 220, paddingTop: 12, textAlignVertical: 'top' },
+  // Keeps the field's error above the footer on a small phone.
+  shortInput: { minHeight: 110 },
 });

@@ -13,9 +13,8 @@ export const support = {
   privacyNote:
     'Your address is used only to reply. None of your steps, meals or weight is attached.',
   send: 'Send message',
-  sendFailed:
-    "Couldn't send your message. It's still here, so check your connection and try again.",
-  rateLimited: "You've sent several messages recently. This one is still here, so try again later.",
+  sendFailed: "Couldn't send your message. Check your connection and try again.",
+  rateLimited: "You've sent several messages recently. Please try again later.",
   sentTitle: 'Message sent',
   sentMessage: "Thank you. We'll reply to {{replyAddress}}.",
 } as const;
