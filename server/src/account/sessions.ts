@@ -7,7 +7,7 @@ import { HttpError } from '../http/httpError';
 import { ACCOUNT_COLUMNS } from './users';
 
 const TOKEN_BYTE_COUNT = 32;
-/** Outlasts the longest challenge. */
+/** Exceeds the maximum duration of a challenge. */
 const SESSION_LIFETIME_MS = 400 * DAY_MS;
 
 /** A subquery for the signed-in user's id. `getSessionValues` returns its $1 and $2. */

@@ -5,7 +5,7 @@ import { parseInviteCode } from '../../../contract/inviteCodes';
 import type { AppContext } from '../dependencies';
 import { createNotFoundError } from './notFoundError';
 
-/** Every lookup by code goes through here, so that one rate limit bounds guessing. */
+/** Every lookup by invite code calls this, so that one rate limit covers all of them. */
 export async function getInvite(
   { pool, clock, rateLimiter }: AppContext,
   request: Request<{ inviteCode: string }>,

@@ -17,7 +17,7 @@ export function createPool(
     connectionString: databaseUrl,
     connectionTimeoutMillis: timeoutMs,
     statement_timeout: timeoutMs,
-    // Ends a query whose connection went silent, which PostgreSQL's own timeout cannot report.
+    // Ends a query on an unresponsive connection, which PostgreSQL's own timeout cannot report.
     query_timeout: 2 * timeoutMs,
     types: typeOverrides,
   });

@@ -7,7 +7,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
     migrationsTable: 'migrations',
-    // Instances that start together take turns.
+    // Instances that start together migrate one at a time.
     advisoryLockMode: 'wait',
     log: () => {},
   }).catch(cause => {

@@ -47,7 +47,7 @@ function getReplyText(completion: unknown): string {
   return text;
 }
 
-/** Speaks the Chat Completions protocol that Ollama, llama.cpp and vLLM serve. */
+/** Implements the Chat Completions protocol that Ollama, llama.cpp and vLLM serve. */
 export function createChatCompletionsClient({
   baseUrl,
   modelName,

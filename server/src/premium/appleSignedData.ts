@@ -36,7 +36,7 @@ export async function verifySignedData(jws: string, root: X509Certificate): Prom
       isIssuedBy(leaf, intermediate) &&
       intermediate.raw.includes(INTERMEDIATE_EXTENSION_ID) &&
       leaf.raw.includes(LEAF_EXTENSION_ID) &&
-      // A yearly subscription can outlast the certificate that signed it.
+      // A yearly subscription can expire after the certificate that signed it.
       [leaf, intermediate, root].every(certificate => isValidAt(certificate, signedAtMs));
     return isTrusted ? payload : null;
   } catch {

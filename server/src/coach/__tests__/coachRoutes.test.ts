@@ -52,6 +52,16 @@ it.each([
   expect(getModelRequest().systemPrompt).toContain(expectedText);
 });
 
+it.each([
+  'Give no diagnosis',
+  'Recommend no crash diet',
+  'under 18, pregnant or breastfeeding, or shows signs of an eating disorder',
+])('sends the safety rule "%s"', async expectedText => {
+  await askCoach();
+
+  expect(getModelRequest().systemPrompt).toContain(expectedText);
+});
+
 it('drops a reply that opens a shortened chat', async () => {
   await askCoach({ messages: [{ role: 'assistant', text: 'Well done.' }, QUESTION] });
 
