@@ -19,11 +19,15 @@ export function DisplayNameSheet({ displayName, onClose }: Props) {
       hasUnsavedChanges={form.fieldProps.value !== displayName}
       title={t('account.name.editTitle')}
       message={t('account.name.editMessage')}
+      footer={
+        <>
+          <RequestErrorNotice error={form.requestError} />
+          <Button label={t('common.save')} isBusy={form.isSaving} onPress={form.saveName} />
+        </>
+      }
       onClose={onClose}
     >
       <TextField {...form.fieldProps} />
-      <RequestErrorNotice error={form.requestError} />
-      <Button label={t('common.save')} isBusy={form.isSaving} onPress={form.saveName} />
     </FormSheet>
   );
 }

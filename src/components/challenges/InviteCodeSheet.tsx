@@ -30,6 +30,7 @@ export function InviteCodeSheet({ onClose }: Props) {
     <BottomSheet
       title={t('challenges.invite.enterTitle')}
       message={t('challenges.invite.enterMessage')}
+      footer={<Button label={t('challenges.invite.find')} onPress={openInvite} />}
       onClose={onClose}
     >
       <TextField
@@ -42,7 +43,6 @@ export function InviteCodeSheet({ onClose }: Props) {
         returnKeyType="go"
         onSubmitEditing={openInvite}
       />
-      <Button label={t('challenges.invite.find')} onPress={openInvite} />
     </BottomSheet>
   );
 }
