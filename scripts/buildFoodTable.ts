@@ -26,6 +26,7 @@ const PORTION_UNITS = new Set(
   tortilla waffle`.split(/\s+/),
 );
 const FLUID_OUNCES_PER_CUP = 8;
+const MIN_PORTION_GRAMS = 5;
 /** A heavier "piece" is a whole joint of meat. */
 const MAX_PORTION_GRAMS = 700;
 /** A cup of cheese, nuts or oil is a measure for cooking, not a portion. */
@@ -67,7 +68,8 @@ function readGramsByUnit(record: string[]): Record<string, number> {
   if ((cup * Number(record[NUTRIENT_COLUMNS.kcal])) / 100 <= MAX_CUP_PORTION_KCAL) {
     return gramsByUnit;
   }
-  return { ...(Object.keys(otherUnits).length > 0 ? otherUnits : OUNCE), cup };
+  const hasOtherPortion = Object.values(otherUnits).some(grams => grams >= MIN_PORTION_GRAMS);
+  return { ...(hasOtherPortion ? {} : OUNCE), ...otherUnits, cup };
 }
 
 function buildRow(record: string[], description: string | undefined): FoodTableRow {

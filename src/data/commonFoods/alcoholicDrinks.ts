@@ -74,7 +74,6 @@ export const ALCOHOLIC_DRINKS: CommonFoodRow[] = [
   [{ spirits: 41, sugar: 2 }, 'Hard seltzer', { can: 355 }, ['white claw', 'truly']],
   [{ beer: 240, sugar: 18 }, 'Shandy', { glass: 480 }],
   [{ spirits: 50, sugar: 16 }, 'Mojito', { glass: 220 }, ['moscow mule']],
-  [{ spirits: 60, sugar: 5 }, 'Old fashioned', { glass: 80 }, ['manhattan', 'negroni']],
   [
     { spirits: 55, sugar: 15 },
     'Sweet cocktail',

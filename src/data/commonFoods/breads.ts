@@ -19,7 +19,7 @@ export const BREADS: CommonFoodRow[] = [
     '28397',
     'Multigrain bread',
     { slice: 26 },
-    ['whole grain bread', 'granary bread', 'seeded bread'],
+    ['whole grain bread', 'granary bread', 'seeded bread', 'wholegrain bread'],
   ],
   ['18060', 'Rye bread', { slice: 32 }],
   [
@@ -66,7 +66,6 @@ export const BREADS: CommonFoodRow[] = [
     ['chocolate croissant'],
   ],
   [{ flour: 30, butter: 18, almonds: 14, sugar: 14 }, 'Almond croissant', { piece: 92 }],
-  [{ flour: 16, milk: 35, egg: 14, butter: 3 }, 'Crêpe', { piece: 60 }],
   ['28307', 'Naan', { piece: 90 }, ['naan bread', 'garlic naan', 'butter naan']],
   [
     '28285',
@@ -82,7 +81,7 @@ export const BREADS: CommonFoodRow[] = [
     ['gobi paratha', 'stuffed paratha'],
   ],
   [{ wholeWheatFlour: 18, oil: 5 }, 'Puri', { piece: 30 }, ['poori']],
-  [{ rawRice: 12, rawBlackGram: 4 }, 'Idli', { serving: 120, piece: 40 }, ['idly', 'rava idli']],
+  [{ rawRice: 36, rawBlackGram: 12 }, 'Idli', { serving: 120, piece: 40 }, ['idly', 'rava idli']],
   [{ rawRice: 26, rawBlackGram: 9, oil: 4 }, 'Dosa', { piece: 80 }, ['rava dosa', 'ragi dosa']],
   [
     { rawRice: 33, rawBlackGram: 11, potato: 80, onion: 20, oil: 14 },

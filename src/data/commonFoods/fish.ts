@@ -31,6 +31,5 @@ export const FISH: CommonFoodRow[] = [
   ['15176', 'Fried calamari', { serving: 120 }, ['calamari']],
   ['15142', 'Crab cake', { cake: 60 }],
   ['90240', 'Scallops', { serving: 85, piece: 17 }],
-  ['15042', 'Kipper', { fillet: 65 }],
   [{ cod: 35, potato: 35, breadcrumbs: 12, oil: 6 }, 'Fishcake', { cake: 90 }, ['fish cake']],
 ];

@@ -79,7 +79,6 @@ export const MEATS: CommonFoodRow[] = [
   ['16107', 'Veggie sausage', { link: 45 }, ['vegan sausage', 'quorn sausage']],
   ['13355', 'Pastrami', { slice: 28 }],
   ['13347', 'Corned beef', { serving: 85, slice: 28 }],
-  ['07908', 'Spam', { serving: 56, slice: 28 }],
   [{ backBacon: 18, bacon: 3 }, 'Prosciutto', { slice: 15 }, ['parma ham']],
   [
     { beef: 85, breadcrumbs: 12, egg: 10, tomatoSauce: 15 },

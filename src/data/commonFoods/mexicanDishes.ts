@@ -25,6 +25,7 @@ export const MEXICAN_DISHES: CommonFoodRow[] = [
   ['21080', 'Loaded nachos', { serving: 222 }],
   ['36412', 'Pork tamale', { piece: 142 }, ['tamale']],
   ['36403', 'Beef empanada', { piece: 89 }, ['empanada']],
+  ['21064', 'Beef and bean burrito', { burrito: 241 }],
   ...combineRecipes(FILLINGS, [
     [{ cornTortilla: 28, cheddar: 7, tomato: 15 }, 'taco', { taco: 50 }, ['taco']],
     [

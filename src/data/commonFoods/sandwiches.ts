@@ -129,6 +129,7 @@ export const SANDWICHES: CommonFoodRow[] = [
     [{ bread: 70, butter: 6 }, 'sandwich', { sandwich: 76 }],
     [{ tortilla: 65, lettuce: 20, mayonnaise: 10 }, 'wrap', { wrap: 95 }],
     [{ baguette: 100, lettuce: 20, butter: 6 }, 'sub', { sandwich: 126 }],
+    [{ baguette: 110, butter: 8 }, 'baguette', { baguette: 118 }],
     [{ baguette: 85, cheddar: 15 }, 'panini', { sandwich: 100 }],
     [{ bread: 70, butter: 10 }, 'toastie', { sandwich: 75 }],
     [{ bagel: 100 }, 'bagel', { bagel: 100 }],

@@ -76,4 +76,5 @@ export const VEGETABLES: CommonFoodRow[] = [
     { serving: 160, cup: 160 },
     ['grilled vegetables', 'sauteed vegetables'],
   ],
+  [{ tomato: 100 }, 'Cherry tomatoes', { serving: 100, piece: 17, cup: 149 }],
 ];

@@ -1,4 +1,5 @@
 import type { Food } from './food';
+import { BRAND } from './foodWords';
 import { identifyFood, listGeneralizedNames } from './identifyFood';
 import { type FoodIndex, loadFoodIndex } from './loadFoodIndex';
 import { isExactMatch } from './matchName';
@@ -10,8 +11,7 @@ const MAX_RESULT_COUNT = 25;
 export async function findFoods(text: string): Promise<Food[]> {
   const index = await loadFoodIndex();
   const foods = listClosestFoods(index, index.vocabulary.buildQuery(text));
-  // "Cooked chicken" means chicken, although hundreds of USDA names have both words.
-  const genericFood = listGeneralizedNames(text).length > 1 ? identifyFood(index, text) : undefined;
+  const genericFood = prefersGenericFood(index, text) ? identifyFood(index, text) : undefined;
   const rankedFoods = genericFood ? [...new Set([genericFood, ...foods])] : foods;
   return rankedFoods.slice(0, MAX_RESULT_COUNT);
 }
@@ -34,6 +34,15 @@ export function hasMatchingFood(index: FoodIndex, text: string): boolean {
     commonMatches.length > 0 ||
     index.usdaNames.findMatches(query).some(match => match.isPhrase || match.hasMainWord)
   );
+}
+
+/**
+ * "Cooked chicken" means chicken, although hundreds of USDA names have both words. A brand is
+ * ignored only if USDA lacks its product.
+ */
+function prefersGenericFood(index: FoodIndex, text: string): boolean {
+  const [name = '', ...shorterNames] = listGeneralizedNames(text);
+  return BRAND.test(name) ? !hasMatchingFood(index, text) : shorterNames.length > 0;
 }
 
 function listClosestFoods(index: FoodIndex, query: WordMatches[]): Food[] {
@@ -67,6 +76,15 @@ function listMatchingFoods(index: FoodIndex, query: WordMatches[], isApproximate
   ];
   // "Chick" is the start of the whole name "chicken", but only one word of "chick peas".
   const wholeNameMatches = commonMatches.filter(match => match.unmatchedWordCount === 0);
-  const rankedMatches = [...matches.filter(isExactMatch), ...wholeNameMatches, ...matches];
+  // "Leeks" means the vegetable before it means "leek and potato soup".
+  const leadingMatches = matches.filter(
+    match => match.cost === EXACT_COST && match.leadingQualifierCount === 0,
+  );
+  const rankedMatches = [
+    ...matches.filter(isExactMatch),
+    ...wholeNameMatches,
+    ...leadingMatches,
+    ...matches,
+  ];
   return [...new Set(rankedMatches.map(match => match.name.food))];
 }

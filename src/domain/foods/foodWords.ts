@@ -7,7 +7,7 @@ const DESCRIPTORS = joinAlternatives(`baked, boiled, cooked, grilled, poached, r
 const BRANDS = joinAlternatives(`aldi, alpro, amul, asda, birds eye, britannia, cadburys?, chipotle,
   costa, costco, dominos, dunkin, greggs, haldirams?, heinz, hellmanns, hovis, innocent, kelloggs, kfc,
   kirkland, kraft, lays, lidl, lindt, m&s, mcdonalds, mcvities, morrisons, nescafe, panda express,
-  panera, papa johns, pizza hut, pret, quaker, sainsburys, starbucks, subway, taco bell, tesco,
+  panera, papa johns, pizza hut, pret, quaker, sainsburys, starbucks, taco bell, tesco,
   trader joes, tropicana, waitrose, walkers, walmart, warburtons, wendys`);
 
 const FLAVOURS = joinAlternatives(`apricot, banana, bbq, berry, blueberry, butterscotch, caramel,
@@ -21,7 +21,7 @@ const FLAVOURED_FOODS = joinAlternatives(`cheesecake, crisps, cupcake, danish, d
   protein shake, shake, smoothie, sorbet`);
 
 export const FLAVOUR = new RegExp(`\\b((${FLAVOURS}) )+(?=(${FLAVOURED_FOODS})s?$)`, 'i');
-export const DESCRIPTOR = new RegExp(`\\b(${DESCRIPTORS})\\b`, 'gi');
+export const DESCRIPTOR = new RegExp(`\\b(${DESCRIPTORS})\\b`, 'i');
 export const BRAND = new RegExp(`\\b(from )?(${BRANDS})\\b`, 'i');
 
 /** A last word that makes the foods before it ingredients, as in "chicken mushroom pie". */

@@ -31,7 +31,15 @@ export function listGeneralizedNames(text: string): string[] {
   const unbrandedName = name.replace(BRAND, '');
   const unflavouredName = unbrandedName.replace(FLAVOUR, '');
   const plainName = unflavouredName.replace(DESCRIPTOR, '');
-  return [...new Set([name, unbrandedName, unflavouredName, plainName])];
+  return [
+    ...new Set([
+      name,
+      unbrandedName,
+      unflavouredName,
+      plainName,
+      plainName.replace(DESCRIPTOR, ''),
+    ]),
+  ];
 }
 
 function identifyUsdaFood(index: FoodIndex, text: string): Food | undefined {

@@ -22,6 +22,15 @@ it('adds up the USDA ingredients of a recipe', async () => {
   expect(createFoodItem(latte)).toMatchObject({ name: 'Latte', grams: 360, kcal: 155 });
 });
 
+it('scales a recipe from its natural portion to another unit', async () => {
+  const [idli] = await findFoods('idli');
+
+  expect(createFoodItem(idli, { quantity: 1, unit: 'piece' })).toMatchObject({
+    grams: 40,
+    kcal: 57,
+  });
+});
+
 it('uses 100 g for a food without a household portion', async () => {
   const [gouda] = await findFoods('gouda');
 
