@@ -101,7 +101,7 @@ export const SANDWICHES: CommonFoodRow[] = [
   [{ bread: 58, tuna: 80, cheddar: 35, mayonnaise: 20, butter: 8 }, 'Tuna melt', { sandwich: 200 }],
   [{ baguette: 95, pork: 70, carrot: 40, mayonnaise: 14 }, 'Banh mi', { sandwich: 230 }],
   [{ bun: 50, beef: 85, tomatoSauce: 50, sugar: 6 }, 'Sloppy joe', { sandwich: 190 }],
-  [{ bun: 60, backBacon: 45, bacon: 12, butter: 8 }, 'Bacon roll', { roll: 125 }],
+  [{ bun: 60, backBacon: 45, bacon: 12, butter: 8 }, 'Bacon roll', { roll: 125 }, ['bacon bap']],
   [{ bread: 70, fries: 110, butter: 10 }, 'Chip butty', { sandwich: 190 }],
   [{ toast: 30, cheddar: 35 }, 'Cheese on toast', { slice: 65 }],
   [

@@ -20,7 +20,7 @@ const TRAILING_AMOUNT = new RegExp(
 /** What joins an amount to a unit or a name: "2x eggs", "half a cup", "slices of bread". */
 const CONNECTOR = /^(?: ?[x×]| of an?| of| an?)(?= )/i;
 const UNIT_WITHOUT_QUANTITY =
-  /^(\w+ ){1,2}of |^(small|medium|large|tall|grande|venti|pint|glass|handful) /i;
+  /^(\w+ ){1,2}of |^(small|medium|large|tall|grande|venti|pint|glass|handful|tb?sp) /i;
 const NAME_WITH_NUMBER =
   /^(half (and|&|n) half|7 up|3 musketeers|\d+ inch|chicken 65$|a quarter pounder)\b/i;
 /** After a unit, as in "330 ml can of cola", it adds nothing to the amount. */

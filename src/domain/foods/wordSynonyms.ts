@@ -2,7 +2,6 @@ import { pluralizeWord } from './inflections';
 
 /** The words of a group are interchangeable in any food name. */
 const SYNONYM_GROUPS = [
-  'bap barm roll',
   'barbecue bbq',
   'biryani biriyani',
   'chili chilli',

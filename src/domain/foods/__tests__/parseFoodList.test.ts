@@ -37,6 +37,7 @@ it.each([
   ['2 hot dogs w/ buns', 'hot dogs', 2, null],
   ['a burrito with chicken', 'chicken burrito', 1, null],
   ['1 turkey sandwich on wheat', 'turkey sandwich', 1, null],
+  ['tsp honey', 'honey', 1, 'tsp'],
   ['large banana', 'banana', 1, 'large'],
 ])('reads the amount in "%s"', (text, name, quantity, unit) => {
   expect(parseFoodList(text)).toEqual([{ name, amount: { quantity, unit }, kcal: null }]);
