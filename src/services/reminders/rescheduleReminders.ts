@@ -44,22 +44,12 @@ export function rescheduleReminders(dependencies: Dependencies): Promise<void> {
       weighedDates,
       maxDeliveryDelayMs: notifier.getMaxDeliveryDelayMs(),
     });
-
+    const planned = await createPlannedNotifications(dependencies, plan);
     // Today's weigh-in reminder stays on screen after its time, until the weight is logged.
     const isWeighInOpen = settings.weighInTime !== null && !weighedDates.includes(today);
-    const displayedWeighIns = previous.notifications.filter(
-      ({ target, dueAtMs }) =>
-        isWeighInOpen &&
-        target === 'logWeight' &&
-        dueAtMs <= nowMs &&
-        toLocalDate(dueAtMs) === today,
-    );
 
     await applySchedule(dependencies, previous, {
-      notifications: [
-        ...displayedWeighIns,
-        ...(await createPlannedNotifications(dependencies, plan)),
-      ],
+      notifications: isWeighInOpen ? keepDisplayedWeighIn(planned, previous, nowMs) : planned,
       nextNudgeAtMs: plan.nextNudgeAtMs,
       nextWeighInAtMs: plan.weighInTimesMs[0] ?? null,
       lastNudgeAtMs: plan.isNudgeDueNow ? nowMs : lastNudgeAtMs,
@@ -96,6 +86,22 @@ async function getLastNudgeTime(
     !(await notifier.getScheduledIds()).includes(nudge.id);
   const latestMs = isDelivered ? nudge.dueAtMs + notifier.getMaxDeliveryDelayMs() : lastNudgeAtMs;
   return latestMs === null ? null : Math.min(latestMs, nowMs);
+}
+
+/** Adds today's delivered reminder, unless `planned` has replaced it with one at a later time. */
+function keepDisplayedWeighIn(
+  planned: LocalNotification[],
+  previous: ReminderSchedule,
+  nowMs: number,
+): LocalNotification[] {
+  const displayed = previous.notifications.filter(
+    ({ id, target, dueAtMs }) =>
+      target === 'logWeight' &&
+      dueAtMs <= nowMs &&
+      toLocalDate(dueAtMs) === toLocalDate(nowMs) &&
+      !planned.some(notification => notification.id === id),
+  );
+  return [...displayed, ...planned];
 }
 
 async function createPlannedNotifications(

@@ -68,6 +68,16 @@ it('removes a delivered reminder when the weight is logged', async () => {
   expect(listCancelledIds(dependencies)).toEqual(['weighIn-8']);
 });
 
+it('delivers once more after a delivered reminder moves to a later time', async () => {
+  const dependencies = await scheduleWeighInsAtSix();
+  await syncAt(dependencies, '2027-01-08T07:35');
+  await updateReminderSettings(dependencies, { weighInTime: '20:00' });
+
+  await syncAt(dependencies, '2027-01-08T07:40', '2027-01-08T20:05');
+
+  expect(listDeliveryTimes(dependencies)).toEqual(['2027-01-08T07:30', '2027-01-08T20:00']);
+});
+
 it('keeps the wall-clock time after a time-zone change', async () => {
   const dependencies = await scheduleWeighInsAtSix();
   setTimeZone('America/New_York');
