@@ -8,7 +8,7 @@ import { DEFAULT_REMINDER_SETTINGS } from '../domain/reminders/reminderSettings'
 import type { Workout } from '../domain/workouts';
 import { exportBackup } from '../services/backup/exportBackup';
 import { importBackup } from '../services/backup/importBackup';
-import { pickBackup } from '../services/backup/pickBackup';
+import { pickBackup, type PickedBackup } from '../services/backup/pickBackup';
 
 export const ITEM: MealItem = {
   name: 'Crème brûlée',
@@ -113,8 +113,8 @@ export async function importZip(
   options = { shouldRestoreSettings: true },
 ) {
   selectZip(dependencies, zip);
-  await pickBackup(dependencies);
-  return importBackup(dependencies, options);
+  const { content } = (await pickBackup(dependencies)) as PickedBackup;
+  return importBackup(dependencies, { backup: content, ...options });
 }
 
 /** Returns the rows of every table without using the export's queries. */

@@ -27,9 +27,10 @@ export function BackupPreview({ backup, onImported, onChooseAnother }: Props) {
   const { isOnboarded } = useProfile();
   const [shouldRestoreSettings, setShouldRestoreSettings] = useState(!backup.hasCustomSettings);
   const [importBackup, { isError }] = useImportBackupMutation();
+  const { missingPhotoCount } = backup.content;
 
   async function confirmImport() {
-    const { error } = await importBackup({ shouldRestoreSettings });
+    const { error } = await importBackup({ backup: backup.content, shouldRestoreSettings });
     if (!error) {
       onImported();
     }
@@ -50,11 +51,8 @@ export function BackupPreview({ backup, onImported, onChooseAnother }: Props) {
         title={backup.fileName}
         message={t('exportDate', { date: formatDate(backup.exportDate, 'monthDayYear') })}
       />
-      {backup.missingPhotoCount > 0 && (
-        <Notice
-          color="achievement"
-          message={t('missingPhotos', { count: backup.missingPhotoCount })}
-        />
+      {missingPhotoCount > 0 && (
+        <Notice color="achievement" message={t('missingPhotos', { count: missingPhotoCount })} />
       )}
       {isOnboarded && (
         <ListCard>

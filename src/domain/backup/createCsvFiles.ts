@@ -1,7 +1,7 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 import { sumBy } from '../../utils/math';
 import type { Meal, MealItem } from '../meals';
+import { toTimeOfDay } from '../reminders/timeOfDay';
 import type { BackupRecords } from './backup';
 
 type CsvValue = string | number | null | undefined;
@@ -22,7 +22,7 @@ export function createCsvFiles(records: BackupRecords): Record<string, string> {
     'meals.csv': BYTE_ORDER_MARK + formatMealsCsv(records.meals),
     'workouts.csv': formatCsv(records.workouts, {
       date: workout => workout.date,
-      time: workout => formatTimeOfDay(workout.startedAtMs),
+      time: workout => toTimeOfDay(workout.startedAtMs),
       type: workout => workout.type,
       duration_min: workout => workout.durationMin,
       distance_km: workout => workout.distanceKm,
@@ -43,7 +43,7 @@ function formatMealsCsv(meals: Meal[]): string {
   );
   return formatCsv(rows, {
     date: ({ meal }) => meal.date,
-    time: ({ meal }) => formatTimeOfDay(meal.eatenAtMs),
+    time: ({ meal }) => toTimeOfDay(meal.eatenAtMs),
     food: ({ item }) => item?.name,
     portion: ({ item }) => item?.portionLabel,
     grams: ({ item }) => item?.grams,
@@ -61,8 +61,4 @@ function formatCsv<Row>(rows: Row[], columns: Record<string, (row: Row) => CsvVa
   const getters = Object.values(columns);
   const table = [Object.keys(columns), ...rows.map(row => getters.map(getValue => getValue(row)))];
   return Papa.unparse(table, { escapeFormulae: FORMULA_START });
-}
-
-function formatTimeOfDay(instantMs: number): string {
-  return lightFormat(instantMs, 'HH:mm');
 }

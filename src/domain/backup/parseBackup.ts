@@ -1,3 +1,4 @@
+import type { ErrorMapCtx, ZodIssue } from 'zod/v3';
 import { type Backup, BACKUP_FILE_NAME, BACKUP_FORMAT, BACKUP_VERSION } from './backup';
 import { BackupError } from './backupError';
 
@@ -16,12 +17,23 @@ export async function parseBackup(text: string): Promise<Backup> {
     throw new BackupError('newerVersion', `version must be ${BACKUP_VERSION}, got ${version}`);
   }
 
-  const backup = backupSchema.safeParse(json);
+  const backup = backupSchema.safeParse(json, { errorMap: throwOnInvalidRecord });
   if (!backup.success) {
-    const [issue] = backup.error.issues;
-    throw new BackupError('damagedRecords', `${issue?.path.join('.')}: ${issue?.message}`);
+    throw toBackupError(backup.error.issues[0]);
   }
   return backup.data;
+}
+
+/** zod has no option to stop at the first issue, and millions of issues exhaust the memory. */
+function throwOnInvalidRecord({ path }: Pick<ZodIssue, 'path'>, { defaultError }: ErrorMapCtx) {
+  if (path[0] === 'records') {
+    throw toBackupError({ path, message: defaultError });
+  }
+  return { message: defaultError };
+}
+
+function toBackupError(issue: Pick<ZodIssue, 'path' | 'message'> | undefined): BackupError {
+  return new BackupError('damagedRecords', `${issue?.path.join('.')}: ${issue?.message}`);
 }
 
 function parseJson(text: string): unknown {

@@ -1,40 +1,42 @@
 import { omitStoredRecords, writeAllRecords } from '../../db/allRecords';
-import { type BackupRecords, getPhotoPaths } from '../../domain/backup/backup';
+import { getPhotoPaths } from '../../domain/backup/backup';
 import type { Profile } from '../../domain/profile';
 import type { Dependencies } from '../../platform/dependencies';
 import { updateProfile } from '../profile';
 import { restoreSettings } from './backupSettings';
-import { readExtractedBackup } from './extractedBackup';
+import type { ExtractedBackup } from './extractBackup';
 import { TRANSFER_LOCK } from './transferFiles';
 
+interface ImportRequest {
+  backup: ExtractedBackup;
+  shouldRestoreSettings: boolean;
+}
+
 /**
- * Merges the backup that `pickBackup` extracted, and returns the resulting profile. Idempotent, so
- * an interrupted import is finished by importing again.
+ * Merges `backup` into the stored records, and returns the resulting profile. Idempotent, so an
+ * interrupted import is finished by importing again.
  */
 export function importBackup(
   dependencies: Dependencies,
-  { shouldRestoreSettings }: { shouldRestoreSettings: boolean },
+  { backup, shouldRestoreSettings }: ImportRequest,
 ): Promise<Profile> {
-  const { files, locks } = dependencies;
-  return locks.runExclusive(TRANSFER_LOCK, async () => {
-    const { directory, records, settings } = await readExtractedBackup(files);
-    await mergeRecords(dependencies, records, directory);
+  return dependencies.locks.runExclusive(TRANSFER_LOCK, async () => {
+    await mergeRecords(dependencies, backup);
     // An empty update gives today this phone's step goal instead of the backup's.
     return shouldRestoreSettings
-      ? restoreSettings(dependencies, settings)
+      ? restoreSettings(dependencies, backup.settings)
       : updateProfile(dependencies, {});
   });
 }
 
 async function mergeRecords(
   { clock, database, files }: Dependencies,
-  records: BackupRecords,
-  backupDirectory: string,
+  { directory, records }: ExtractedBackup,
 ): Promise<void> {
   // Photos can take minutes to copy, and a transaction would block every screen meanwhile.
   const { meals } = await omitStoredRecords(database, records);
   for (const photoPath of getPhotoPaths(meals)) {
-    await files.copyFile(`${backupDirectory}/${photoPath}`, photoPath);
+    await files.copyFile(`${directory}/${photoPath}`, photoPath);
   }
 
   await database.runInTransaction(async transaction => {

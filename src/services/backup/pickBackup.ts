@@ -2,16 +2,16 @@ import { countBackupRecords, getPhotoPaths, type RecordCounts } from '../../doma
 import { type LocalDate, toLocalDate } from '../../domain/dates';
 import type { Dependencies } from '../../platform/dependencies';
 import { hasCustomSettings } from './backupSettings';
-import { extractBackup, readExtractedBackup } from './extractedBackup';
-import { IMPORT_DIRECTORY, TRANSFER_LOCK } from './transferFiles';
+import { extractBackup, type ExtractedBackup } from './extractBackup';
+import { deleteImportFiles, IMPORT_DIRECTORY, TRANSFER_LOCK } from './transferFiles';
 
 export interface PickedBackup {
   fileName: string;
   exportDate: LocalDate;
   recordCounts: RecordCounts;
   photoCount: number;
-  missingPhotoCount: number;
   hasCustomSettings: boolean;
+  content: ExtractedBackup;
 }
 
 /**
@@ -25,18 +25,19 @@ export async function pickBackup(dependencies: Dependencies): Promise<PickedBack
     return null;
   }
 
+  await deleteImportFiles(dependencies);
   return locks.runExclusive(TRANSFER_LOCK, async () => {
     try {
-      await files.deletePath(IMPORT_DIRECTORY);
-      await extractBackup(dependencies, document);
-      const { exportedAtMs, records, missingPhotoCount } = await readExtractedBackup(files);
+      const content = await extractBackup(dependencies, document);
+      const { exportedAtMs, records } = content;
       return {
         fileName: document.name,
         exportDate: toLocalDate(exportedAtMs),
         recordCounts: countBackupRecords(records),
         photoCount: getPhotoPaths(records.meals).length,
-        missingPhotoCount,
         hasCustomSettings: await hasCustomSettings(dependencies),
+        // Redux Toolkit does not traverse a frozen object to freeze each record in it.
+        content: Object.freeze(content),
       };
     } catch (error) {
       await files.deletePath(IMPORT_DIRECTORY);

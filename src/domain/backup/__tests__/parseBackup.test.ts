@@ -47,6 +47,12 @@ it.each([
   await expect(parseBackup(text)).rejects.toMatchObject({ code: 'damagedRecords' });
 });
 
+it('refuses a million invalid records', async () => {
+  const text = JSON.stringify(createBackup({ meals: Array(1_000_000).fill({}) }));
+
+  await expect(parseBackup(text)).rejects.toMatchObject({ code: 'damagedRecords' });
+});
+
 it('names the invalid field', async () => {
   const text = JSON.stringify(createBackup({ weightEntries: [{ ...WEIGHT_ENTRY, kg: 5 }] }));
 

@@ -3,8 +3,10 @@ import {
   createBackup,
   createBackupZip,
   createZip,
+  importZip,
   selectZip,
 } from '../../../test-utils/backups';
+import { blockWrites } from '../../../test-utils/blockWrites';
 import { createTestDependencies } from '../../../test-utils/createTestDependencies';
 import { updateProfile } from '../../profile';
 import { pickBackup } from '../pickBackup';
@@ -29,8 +31,8 @@ it('counts the records of a backup', async () => {
       coachMessages: 1,
     },
     photoCount: 1,
-    missingPhotoCount: 0,
     hasCustomSettings: false,
+    content: { ...createBackup(), directory: 'import/content', missingPhotoCount: 0 },
   });
 });
 
@@ -49,7 +51,10 @@ it('returns null when the user cancels', async () => {
 it('counts the photos that the archive lacks', async () => {
   selectZip(dependencies, createZip({ 'backup.json': JSON.stringify(createBackup()) }));
 
-  expect(await pickBackup(dependencies)).toMatchObject({ photoCount: 0, missingPhotoCount: 1 });
+  expect(await pickBackup(dependencies)).toMatchObject({
+    photoCount: 0,
+    content: { missingPhotoCount: 1 },
+  });
 });
 
 it('reports a setting that was changed on this phone', async () => {
@@ -74,6 +79,15 @@ it('leaves no file of a refused archive', async () => {
   await expect(pickBackup(dependencies)).rejects.toThrow('not valid JSON');
 
   expect(dependencies.files.getTree('import')).toEqual({});
+});
+
+it('deletes the photos that a failed import has copied', async () => {
+  await blockWrites(dependencies.database);
+  await expect(importZip(dependencies)).rejects.toThrow('readonly');
+
+  await pickBackup(dependencies);
+
+  expect(dependencies.files.getTree('photos')).toEqual({});
 });
 
 it('refuses a file over 8 GB', async () => {

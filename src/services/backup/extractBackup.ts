@@ -15,20 +15,26 @@ import { EXTRACTED_DIRECTORY, findExtractedBackup, IMPORT_DIRECTORY } from './tr
 
 const ZIP_PATH = `${IMPORT_DIRECTORY}/backup.zip`;
 
+/** A validated backup whose photos are in `directory`. */
+export interface ExtractedBackup extends Backup {
+  directory: string;
+  missingPhotoCount: number;
+}
+
+/** Rejects with a `BackupError` unless `document` is a valid backup. */
 export async function extractBackup(
   { archiver, documentPicker, files }: Dependencies,
   document: PickedDocument,
-): Promise<void> {
+): Promise<ExtractedBackup> {
   checkArchiveSize(document.sizeBytes);
   await documentPicker.copyDocument(document, ZIP_PATH);
   checkArchiveSize(await archiver.getUncompressedSizeBytes(ZIP_PATH).catch(throwUnreadableZip));
   await archiver.extractZip(ZIP_PATH, EXTRACTED_DIRECTORY).catch(throwUnreadableZip);
   await files.deletePath(ZIP_PATH);
+  return readExtractedBackup(files);
 }
 
-export async function readExtractedBackup(
-  files: FileStorage,
-): Promise<Backup & { directory: string; missingPhotoCount: number }> {
+async function readExtractedBackup(files: FileStorage): Promise<ExtractedBackup> {
   const extracted = await findExtractedBackup(files);
   if (!extracted) {
     throw new BackupError('foreignFile', `The archive has no ${BACKUP_FILE_NAME}`);
