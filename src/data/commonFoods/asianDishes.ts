@@ -77,18 +77,14 @@ export const ASIAN_DISHES: CommonFoodRow[] = [
     { plate: 300, cup: 160 },
     ['veg hakka noodles', 'veg noodles'],
   ],
+  ['36623', 'Chicken chow mein', { plate: 400, cup: 162 }, ['chow mein', 'special chow mein']],
   ...combineRecipes(MAIN_INGREDIENTS, [
-    [
-      { noodles: 190, cabbage: 40, onion: 20, oil: 15 },
-      'chow mein',
-      { plate: 260, cup: 160 },
-      ['chow mein', 'special chow mein', 'chicken noodles', 'singapore noodles', 'yakisoba'],
-    ],
+    [{ noodles: 190, cabbage: 40, onion: 20, oil: 15 }, 'chow mein', { plate: 260, cup: 160 }],
     [
       { noodles: 190, cabbage: 40, onion: 20, oil: 15 },
       'lo mein',
       { plate: 260, cup: 160 },
-      ['lo mein'],
+      ['lo mein', 'chicken noodles', 'singapore noodles', 'yakisoba'],
     ],
     [
       { riceNoodles: 190, egg: 25, peanuts: 15, sugar: 14, oil: 18 },

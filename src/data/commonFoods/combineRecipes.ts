@@ -28,6 +28,13 @@ export function combineRecipes(variants: Variant[], dishes: Dish[]): CommonFoodR
   );
 }
 
+/** Removes each recipe whose name is also that of a USDA food in `rows`. */
+export function preferUsdaFoods(rows: CommonFoodRow[]): CommonFoodRow[] {
+  const isUsdaFood = ([source]: CommonFoodRow) => typeof source === 'string';
+  const usdaNames = new Set(rows.filter(isUsdaFood).map(([, name]) => name));
+  return rows.filter(row => isUsdaFood(row) || !usdaNames.has(row[1]));
+}
+
 function addRecipes(first: Recipe, second: Recipe): Recipe {
   const total = { ...first };
   for (const [ingredient, grams] of Object.entries(second) as [Ingredient, number][]) {

@@ -5,7 +5,7 @@ export const DESSERTS: CommonFoodRow[] = [
     '19095',
     'Ice cream',
     { scoop: 66, cup: 132, bowl: 150 },
-    ['icecream', 'vanilla ice cream', 'gelato'],
+    ['icecream', 'vanilla ice cream', 'cookies and cream ice cream', 'gelato'],
   ],
   ['19270', 'Chocolate ice cream', { scoop: 66, cup: 132 }],
   ['19293', 'Frozen yogurt', { cup: 144 }],

@@ -3,6 +3,7 @@ import { ASIAN_DISHES } from './asianDishes';
 import { BAKED_SWEETS } from './bakedSweets';
 import { BREADS } from './breads';
 import { CHEESES } from './cheeses';
+import { preferUsdaFoods } from './combineRecipes';
 import { CONDIMENTS } from './condiments';
 import { CURRIES } from './curries';
 import { DAIRY } from './dairy';
@@ -43,9 +44,15 @@ export const COMMON_FOODS_BY_CATEGORY = {
   alcohol: ALCOHOLIC_DRINKS,
   cheese: CHEESES,
   vegetable: VEGETABLES,
-  dish: [...FAST_FOODS, ...PASTA_DISHES, ...DISHES, ...MEXICAN_DISHES, ...ASIAN_DISHES],
+  sandwich: preferUsdaFoods(SANDWICHES),
+  dish: preferUsdaFoods([
+    ...FAST_FOODS,
+    ...PASTA_DISHES,
+    ...DISHES,
+    ...MEXICAN_DISHES,
+    ...ASIAN_DISHES,
+  ]),
   salad: SALADS,
-  sandwich: SANDWICHES,
   soup: SOUPS,
   fish: FISH,
   legume: LEGUMES,

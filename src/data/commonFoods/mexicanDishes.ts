@@ -25,14 +25,16 @@ export const MEXICAN_DISHES: CommonFoodRow[] = [
   ['21080', 'Loaded nachos', { serving: 222 }],
   ['36412', 'Pork tamale', { piece: 142 }, ['tamale']],
   ['36403', 'Beef empanada', { piece: 89 }, ['empanada']],
-  ['21064', 'Beef and bean burrito', { burrito: 241 }],
+  ['21064', 'Beef burrito', { burrito: 241 }, ['burrito', 'beef and bean burrito']],
+  ['21082', 'Beef taco', { taco: 69 }, ['taco', 'ground beef taco', 'birria taco']],
+  ['21487', 'Chicken taco', { taco: 98 }],
+  ['21488', 'Chicken quesadilla', { quesadilla: 180 }],
   ...combineRecipes(FILLINGS, [
-    [{ cornTortilla: 28, cheddar: 7, tomato: 15 }, 'taco', { taco: 50 }, ['taco']],
+    [{ cornTortilla: 28, cheddar: 7, tomato: 15 }, 'taco', { taco: 50 }],
     [
       { tortilla: 100, rice: 90, blackBeans: 70, cheddar: 25, tomato: 30 },
       'burrito',
       { burrito: 315 },
-      ['burrito'],
     ],
     [
       { rice: 170, blackBeans: 110, tomato: 70, cheddar: 28, avocado: 30 },

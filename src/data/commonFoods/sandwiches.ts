@@ -51,6 +51,13 @@ export const SANDWICHES: CommonFoodRow[] = [
     { sandwich: 187 },
     ['chicken burger', 'crispy chicken sandwich', 'spicy chicken sandwich'],
   ],
+  ['21490', 'Chicken sandwich', { sandwich: 230 }, ['grilled chicken sandwich']],
+  ['21155', 'Turkey sub', { sandwich: 184 }, ['turkey sub sandwich']],
+  ['21156', 'Ham sub', { sandwich: 184 }],
+  ['21126', 'Tuna sub', { sandwich: 237 }],
+  ['21125', 'Roast beef sub', { sandwich: 190 }],
+  ['21154', 'Chicken sub', { sandwich: 198 }],
+  ['21158', 'Meatball sub', { sandwich: 209 }],
   ['21124', 'Cold cut sub sandwich', { sandwich: 196 }, ['sub', 'italian sub']],
   [
     { bread: 58, cheddar: 42, butter: 12 },

@@ -101,3 +101,9 @@ it('returns 25 foods at most', async () => {
 it('ignores text past the query length limit', async () => {
   expect(await findFoods(`${' '.repeat(140)}banana`)).toEqual([]);
 });
+
+it('finds a dish that USDA measured, and not its recipe', async () => {
+  const foods = await findFoods('beef taco');
+
+  expect(foods.filter(food => food.name === 'Beef taco')).toMatchObject([{ id: '21082' }]);
+});
