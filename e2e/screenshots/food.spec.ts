@@ -145,3 +145,13 @@ test('Add meal by typing', async ({ page }) => {
     await captureWithText(page, expectedText, `add-meal-${name}`);
   }
 });
+
+test('Review of a long name', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Add meal');
+  await enterSearchText(page, 'beef chuck under blade center steak');
+  await getVisibleText(page, /^Beef chuck under blade/)
+    .first()
+    .click();
+  await captureWithText(page, 'Save meal', 'meal-review-long-name');
+});

@@ -22,6 +22,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* A page cannot set env(safe-area-inset-*), so the element that measures them gets the values. */
 .has-insets [style*='safe-area-inset-top'] {
   padding: 47px 0 28px !important;

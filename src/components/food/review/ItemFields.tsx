@@ -16,6 +16,8 @@ import { AmountField } from './AmountField';
 import { ItemError } from './ItemError';
 import { MacroFields } from './MacroFields';
 
+const MAX_ONE_LINE_NAME_LENGTH = 28;
+
 interface Props {
   draft: ItemDraft;
   itemNumber: number;
@@ -52,6 +54,8 @@ export function ItemFields({
             aria-label={t('food.review.name', { number: itemNumber })}
             autoFocus={draft.baseline.name === ''}
             placeholder={t('food.review.namePlaceholder')}
+            multiline={draft.baseline.name.length > MAX_ONE_LINE_NAME_LENGTH}
+            submitBehavior="submit"
             enterKeyHint="next"
             maxLength={MAX_FOOD_TEXT_LENGTH}
             value={draft.name}
@@ -107,7 +111,7 @@ const styles = StyleSheet.create({
   besideRemoveButton: { paddingRight: sizes.touchTarget - spacing.betweenCards },
   name: { flexGrow: 1, flexShrink: 1, width: 0, flexDirection: 'row' },
   stackedName: { width: '100%' },
-  nameInput: { fontWeight: textVariants.bodyStrong.fontWeight },
+  nameInput: { paddingVertical: spacing.md, fontWeight: textVariants.bodyStrong.fontWeight },
   grams: { width: 74 },
   kcal: { width: 90 },
   stackedAmount: { flex: 1 },
