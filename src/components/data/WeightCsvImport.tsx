@@ -18,7 +18,7 @@ interface Props {
 
 export function WeightCsvImport({ file: { fileName, text }, onImported, onChooseAnother }: Props) {
   const today = useToday();
-  const [answers, setAnswers] = useState<WeightCsvOptions | null>(null);
+  const [answers, setAnswers] = useState<WeightCsvOptions>({});
   const result = useMemo(
     () => (text === null ? FILE_TOO_LARGE : parseWeightCsv(text, { ...answers, today })),
     [text, answers, today],
@@ -42,7 +42,8 @@ export function WeightCsvImport({ file: { fileName, text }, onImported, onChoose
           fileName={fileName}
           entries={result.entries}
           skippedRows={result.skippedRows}
-          onChangeAnswers={answers ? () => setAnswers(null) : undefined}
+          answers={answers}
+          onChangeAnswers={() => setAnswers({})}
           onImported={onImported}
           onChooseAnother={onChooseAnother}
         />

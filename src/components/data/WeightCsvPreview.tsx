@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { DatedWeight } from '../../domain/weight';
 import { type ComparedWeight, compareWithStored } from '../../domain/weightCsv/compareWithStored';
+import type { WeightCsvOptions } from '../../domain/weightCsv/parseWeightCsv';
 import type { SkippedRow } from '../../domain/weightCsv/weightCsvResult';
 import { useListStoredWeightsQuery } from '../../store/endpoints/dataEndpoints';
 import { spacing } from '../../theme';
@@ -20,7 +21,8 @@ interface Props {
   /** Oldest first. */
   entries: DatedWeight[];
   skippedRows: SkippedRow[];
-  onChangeAnswers?: () => void;
+  answers: WeightCsvOptions;
+  onChangeAnswers: () => void;
   onImported: (weightCount: number) => void;
   onChooseAnother: () => void;
 }
@@ -29,6 +31,7 @@ export function WeightCsvPreview({
   fileName,
   entries,
   skippedRows,
+  answers,
   onChangeAnswers,
   onImported,
   onChooseAnother,
@@ -68,6 +71,7 @@ export function WeightCsvPreview({
               fileName={fileName}
               range={range}
               weights={weights}
+              answers={answers}
               onChangeAnswers={onChangeAnswers}
             />
             {skippedRows.length > 0 && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DateRange } from '../../domain/dates';
 import type { ComparedWeight } from '../../domain/weightCsv/compareWithStored';
+import type { WeightCsvOptions } from '../../domain/weightCsv/parseWeightCsv';
 import { formatDate } from '../../i18n/formatDates';
 import { formatNumber } from '../../i18n/formatNumbers';
 import { spacing } from '../../theme';
@@ -18,11 +19,16 @@ interface Props {
   fileName: string;
   range: DateRange;
   weights: ComparedWeight[];
-  onChangeAnswers?: () => void;
+  answers: WeightCsvOptions;
+  onChangeAnswers: () => void;
 }
 
-export function WeightCsvSummary({ fileName, range, weights, onChangeAnswers }: Props) {
+export function WeightCsvSummary({ fileName, range, weights, answers, onChangeAnswers }: Props) {
   const { t } = useTranslation();
+  const answerLabels = [
+    answers.unit && t(`settings.units.${answers.unit}`),
+    answers.dateOrder && t(`data.weights.dateOrders.${answers.dateOrder}`),
+  ].filter(Boolean);
 
   return (
     <Card isLarge tint="weight" style={styles.card}>
@@ -40,9 +46,9 @@ export function WeightCsvSummary({ fileName, range, weights, onChangeAnswers }: 
           value: formatNumber(weights.filter(weight => weight.status === status).length),
         }))}
       />
-      {onChangeAnswers && (
+      {answerLabels.length > 0 && (
         <Button
-          label={t('data.weights.changeAnswers')}
+          label={t('data.weights.changeAnswers', { answers: answerLabels.join(', ') })}
           variant="secondary"
           isCompact
           onPress={onChangeAnswers}

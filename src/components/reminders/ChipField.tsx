@@ -4,6 +4,8 @@ import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { useChipRowCount } from './useChipRowCount';
 
+const CELL_PADDING = 1.5;
+
 interface Props {
   label: string;
   role: 'radiogroup' | 'group';
@@ -14,8 +16,8 @@ interface Props {
 export function ChipField({ label, role, children }: Props) {
   const rowCount = useChipRowCount();
   const columnCount = Math.ceil(Children.count(children) / rowCount);
-  // With the gaps, one more chip of this width does not fit in a row.
-  const minWidth = `${100 / (columnCount + 1)}%` as const;
+  // Rounded down, so that a rounding error cannot wrap the last chip of a row.
+  const width = `${Math.floor(10_000 / columnCount) / 100}%` as const;
 
   return (
     <View style={styles.field}>
@@ -24,7 +26,7 @@ export function ChipField({ label, role, children }: Props) {
       </AppText>
       <View role={role} aria-label={label} style={styles.chips}>
         {Children.map(children, chip => (
-          <View style={[styles.cell, { minWidth }]}>{chip}</View>
+          <View style={[styles.cell, { width }]}>{chip}</View>
         ))}
       </View>
     </View>
@@ -33,6 +35,6 @@ export function ChipField({ label, role, children }: Props) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm, paddingVertical: spacing.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
-  cell: { flex: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { padding: CELL_PADDING },
 });

@@ -61,7 +61,8 @@ export const data = {
       recordsTooLarge: 'Its records take more than {{recordsMb}} MB.',
       emptyFile: 'The file is empty.',
       fileTooLarge: 'It has more than {{csvMb}} MB or {{csvLineCount, number}} lines.',
-      notUtf8Text: "It isn't plain UTF-8 text. In your spreadsheet, save it as “CSV UTF-8”.",
+      notUtf8Text:
+        "It isn't plain UTF-8 text. Unpack a ZIP file first, or save a spreadsheet as “CSV UTF-8”.",
       noDateColumn: 'No column is named “Date”. Put “Date” and “Weight” above those two columns.',
       noWeightColumn: 'No column is named “Weight”. Rename the one that holds your weights.',
       severalPeople: 'It has more than one person or weight column. Keep one, then try again.',
@@ -95,7 +96,7 @@ export const data = {
       'Line {{lineNumber}} of your file has this date, which can be read in different ways.',
     dateOrders: { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' },
     questionNote: "Your answer applies to the whole file. You'll see a preview before saving.",
-    changeAnswers: 'Change answers',
+    changeAnswers: '{{answers}} · Change',
     statuses: { new: 'New', same: 'Already here', different: 'Different' },
     storedWeight: 'On this phone: {{weight}}',
     list: 'Rows to show',

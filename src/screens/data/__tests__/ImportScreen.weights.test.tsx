@@ -48,11 +48,20 @@ it('asks for the order of an ambiguous date', async () => {
   expect(await screen.findByText('Mar 4, 2026')).toBeOnTheScreen();
 });
 
-it('asks again after Change answers', async () => {
+it('shows the answers in the preview', async () => {
+  await pickCsv('Date,Weight\n03/04/2026,180');
+
+  await pressButton('Pounds');
+  await pressButton('Month first');
+
+  expect(await screen.findByText('Pounds, Month first · Change')).toBeOnTheScreen();
+});
+
+it('asks again after Change', async () => {
   await pickCsv('Date,Weight\n2027-01-01,180');
   await pressButton('Kilograms');
 
-  await pressButton('Change answers');
+  await pressButton('Kilograms · Change');
 
   expect(await screen.findByText('Kilograms or pounds?')).toBeOnTheScreen();
 });
