@@ -90,7 +90,8 @@ export const HEADER_NAMES = {
 
 /**
  * A space stands for any separator, and MMMM for a month's name. A pattern with an `order` applies
- * only to files in that order. A weekday and a time are removed first.
+ * only to files in that order. A weekday and a time are removed first. "MMMM d yy" is left out,
+ * because it matches a week such as "Mar 9-15".
  */
 export const DATE_FORMATS: { pattern: string; order?: DateOrder }[] = [
   { pattern: 'yyyy M d' },
@@ -98,7 +99,6 @@ export const DATE_FORMATS: { pattern: string; order?: DateOrder }[] = [
   { pattern: 'd MMMM yyyy' },
   { pattern: 'd MMMM yy' },
   { pattern: 'MMMM d yyyy' },
-  { pattern: 'MMMM d yy' },
   { pattern: 'd M yyyy', order: 'dayFirst' },
   { pattern: 'd M yy', order: 'dayFirst' },
   { pattern: 'M d yyyy', order: 'monthFirst' },

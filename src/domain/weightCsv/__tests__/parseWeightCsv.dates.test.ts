@@ -40,14 +40,20 @@ it.each([
   expect(entries[0].date).toBe('2024-09-25');
 });
 
-it.each(['2023-02-29', '31/04/2024', '25 Sep', '25.09', '25 Okt 2024', '45560', 'Average'])(
-  'skips the date "%s"',
-  value => {
-    expect(parseDates([value]).skippedRows).toEqual([
-      { lineNumber: 2, value, reason: 'invalidDate' },
-    ]);
-  },
-);
+it.each([
+  '2023-02-29',
+  '31/04/2024',
+  '25 Sep',
+  '25.09',
+  'Sep 9-15',
+  '25 Okt 2024',
+  '45560',
+  'Average',
+])('skips the date "%s"', value => {
+  expect(parseDates([value]).skippedRows).toEqual([
+    { lineNumber: 2, value, reason: 'invalidDate' },
+  ]);
+});
 
 it("reads Samsung Health's times as UTC", () => {
   const text = 'start_time,weight,time_offset\n2024-09-24 22:30:00.000,82,UTC+0200';
