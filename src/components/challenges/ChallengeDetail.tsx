@@ -22,7 +22,7 @@ interface Props {
 /** The detail screen of a signed-in user. It shows the cached standings while it refreshes them. */
 export function ChallengeDetail({ challengeId }: Props) {
   const { t } = useTranslation();
-  const { data: cache } = useGetChallengeCacheQuery();
+  const { data: cache, isFetching: isReadingCache } = useGetChallengeCacheQuery();
   const refreshQuery = useRefreshLeaderboardQuery(challengeId, { refetchOnMountOrArgChange: true });
   const refreshState = useRefreshState(refreshQuery);
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
@@ -31,7 +31,7 @@ export function ChallengeDetail({ challengeId }: Props) {
   if (!cache || !challenge) {
     const { error, isFetching } = refreshQuery;
     // An invite link can open a second copy of this screen, in which the user then leaves.
-    const hasLeft = cache && !error && !isFetching;
+    const hasLeft = cache && !error && !isFetching && !isReadingCache;
     return hasLeft || error?.code === 'challenge_not_found' ? (
       <ChallengeNotFound cause="membership" />
     ) : (
