@@ -105,3 +105,18 @@ export const DATE_FORMATS: { pattern: string; order?: DateOrder }[] = [
   { pattern: 'M d yy', order: 'monthFirst' },
   { pattern: 'yy M d', order: 'yearFirst' },
 ];
+
+export const MONTH_NAMES = [
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
+];

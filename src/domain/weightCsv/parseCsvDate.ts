@@ -1,14 +1,10 @@
 import { isExists } from 'date-fns/isExists';
 import { HOUR_MS, type LocalDate, MINUTE_MS, toLocalDate } from '../dates';
-import { DATE_FORMATS, type DateOrder } from './csvFormats';
+import { DATE_FORMATS, type DateOrder, MONTH_NAMES } from './csvFormats';
 
 const MIN_YEAR = 1900;
 /** A two-digit year is in the hundred years from this one. */
 const MIN_TWO_DIGIT_YEAR = 1970;
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
 
 const CLOCK = String.raw`(\d{1,2})(?:[:.h](\d\d)|(?=\s*[ap]\.?m))(?::(\d\d)(?:[.,]\d+)?)?`;
 const MERIDIEM = String.raw`(?:\s*([ap])\.?m\.?)?`;
