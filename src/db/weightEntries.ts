@@ -55,8 +55,13 @@ export function listWeightEntriesBefore(
   );
 }
 
-export function listAllWeights(executor: SqlExecutor): Promise<DatedWeight[]> {
-  return executor.execute<DatedWeight>('SELECT date, kg FROM weight_entries ORDER BY date');
+/** Selects one JSON value, which is quicker to transfer than thousands of rows. */
+export async function listAllWeights(executor: SqlExecutor): Promise<DatedWeight[]> {
+  const [row] = await executor.execute<{ json: string }>(
+    `SELECT json_group_array(json_object('date', date, 'kg', kg) ORDER BY date) AS json
+     FROM weight_entries`,
+  );
+  return JSON.parse(row?.json ?? '[]') as DatedWeight[];
 }
 
 /** Returns the date of the first entry, since the target was set, that is at or past it. */

@@ -25,14 +25,16 @@ export interface WeightForecast {
 
 /** Returns one weight a day, from the first date of `weights` to the last. */
 function interpolateDailyKg(weights: DatedWeight[]): number[] {
-  return weights.flatMap(({ date, kg }, index) => {
-    const next = weights[index + 1];
-    if (next === undefined) {
-      return kg;
-    }
+  const dailyKg: number[] = [];
+  weights.forEach(({ date, kg }, index) => {
+    const next = weights[index + 1] ?? { date, kg };
     const dayCount = countDaysBetween(date, next.date);
-    return Array.from({ length: dayCount }, (_, day) => kg + ((next.kg - kg) * day) / dayCount);
+    dailyKg.push(kg);
+    for (let day = 1; day < dayCount; day++) {
+      dailyKg.push(kg + ((next.kg - kg) * day) / dayCount);
+    }
   });
+  return dailyKg;
 }
 
 /** An exponential moving average of the interpolated weights. */
