@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { openApp, pressButton } from '../support/phone';
-import { logWeight, openWeight, selectWeightPeriod } from '../support/weight';
+import { logWeight, openWeight, selectWeightPeriod, waitForWeight } from '../support/weight';
 
 test('Month shows three points and the target line for entries on three dates', async ({
   page,
@@ -8,8 +8,11 @@ test('Month shows three points and the target line for entries on three dates', 
   await openApp(page);
   await openWeight(page);
   await logWeight(page, '80', '2026-12-15');
+  await waitForWeight(page, '80.0 kg');
   await logWeight(page, '79.2', '2026-12-28');
+  await waitForWeight(page, '79.2 kg');
   await logWeight(page, '78.5');
+  await waitForWeight(page, '78.5 kg');
   await pressButton(page, /^Set a target weight/);
   await page.getByLabel('Target weight').fill('75');
   await pressButton(page, 'Save target');

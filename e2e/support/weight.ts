@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from './phone';
+import { getVisibleText, pressButton } from './phone';
 
 export function openWeight(page: Page) {
   return pressButton(page, /^Weight/);
@@ -18,4 +18,9 @@ export async function logWeight(page: Page, weight: string, date?: string) {
     await pressButton(page, 'Done');
   }
   await pressButton(page, 'Save');
+}
+
+/** Until a saved weight is shown, it can still arrive as a field's prefill in the middle of `fill`. */
+export function waitForWeight(page: Page, text: string) {
+  return getVisibleText(page, text).first().waitFor();
 }
