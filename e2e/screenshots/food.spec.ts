@@ -137,7 +137,7 @@ test('Add meal by typing', async ({ page }) => {
     ['curry', 'Chicken curry', 'recipes'],
     ['eel pie', 'Similar foods', 'similar-foods'],
     ['zzqx', 'No foods found', 'no-results'],
-    ['2 eggs, 150 g rice and a banana', 'Review', 'typed-list'],
+    ['2 eggs, 150 g rice and a latte', 'Review', 'typed-list'],
     ['2 eggs, 1 zzqx', 'Add calories', 'typed-list-incomplete'],
     ['450', 'Log 450 kcal', 'calories'],
   ]) {

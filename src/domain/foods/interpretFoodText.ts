@@ -23,8 +23,8 @@ export type FoodTextResult =
       /** Whether `foods` only resemble the query, as apple pie does "eel pie". */
       isApproximate: boolean;
     }
-  /** "2 eggs, 150 g rice" or "pizza 600 kcal". */
-  | { kind: 'list'; items: CandidateItem[] };
+  /** "2 eggs, 150 g rice" or "pizza 600 kcal". `estimatedItems` are the `items` made from a recipe. */
+  | { kind: 'list'; items: CandidateItem[]; estimatedItems: CandidateItem[] };
 
 /**
  * Works out what the text of the food field asks for. Empty text is a search without results.
@@ -47,7 +47,12 @@ export async function interpretFoodText(text: string, countryCode = 'US'): Promi
   const names = parts.map(part => part.name);
   const foodParts = parts.flatMap(part => splitAdjacentFoods(index, part));
   if (hasListDetails || foodParts.length > parts.length || namesSeveralFoods(index, names, text)) {
-    return { kind: 'list', items: foodParts.map(part => createListItem(index, part, countryCode)) };
+    const entries = foodParts.map(part => createListEntry(index, part, countryCode));
+    return {
+      kind: 'list',
+      items: entries.map(({ item }) => item),
+      estimatedItems: entries.filter(({ isEstimate }) => isEstimate).map(({ item }) => item),
+    };
   }
   const query = names.join(' ');
   const localPart = localizeFoodPart({ ...firstPart, name: query }, countryCode);
@@ -74,13 +79,19 @@ function namesSeveralFoods(index: FoodIndex, names: string[], text: string): boo
   );
 }
 
-function createListItem(index: FoodIndex, part: FoodPart, countryCode: string): CandidateItem {
+function createListEntry(
+  index: FoodIndex,
+  part: FoodPart,
+  countryCode: string,
+): { item: CandidateItem; isEstimate: boolean } {
   if (part.kcal !== null) {
-    return { ...createUnmatchedItem(part.name, part.amount), kcal: Math.round(part.kcal) };
+    const item = { ...createUnmatchedItem(part.name, part.amount), kcal: Math.round(part.kcal) };
+    return { item, isEstimate: false };
   }
   const { name, amount } = localizeFoodPart(part, countryCode);
   const food = identifyFood(index, name);
-  return food
+  const item = food
     ? createFoodItem(food, amount ?? inferPluralAmount(food, name))
     : createUnmatchedItem(name, amount);
+  return { item, isEstimate: food?.isRecipe ?? false };
 }

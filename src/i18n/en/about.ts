@@ -51,7 +51,7 @@ export const about = {
         title: 'Food',
         formula: 'kcal = grams × kcal per gram',
         explanation:
-          'Foods you search for use the USDA table, and protein, carbs and fat scale the same way. Photo results are AI estimates, so check the portions.',
+          'Foods you search for use the USDA table, and protein, carbs and fat scale the same way. A dish marked “estimate” is added up from typical ingredients, so yours may differ. Photo results are AI estimates, so check the portions.',
         source:
           'U.S. Department of Agriculture, Agricultural Research Service, USDA National Nutrient Database for Standard Reference, Release 28.',
       },

@@ -40,11 +40,17 @@ export function FoodTextResults({ mealId, text, onAdd, onReview, onLog }: Props)
   }
   if (result.kind !== 'search') {
     const items = result.kind === 'list' ? result.items : [{ ...EMPTY_ITEM, kcal: result.kcal }];
-    const namedItems = items.map(item => ({
-      ...item,
-      name: item.name || t('food.defaultItemName'),
-    }));
-    return <TypedItems items={namedItems} onReview={onReview} onLog={onLog} />;
+    const namedItems = items.map(item =>
+      item.name === '' ? { ...item, name: t('food.defaultItemName') } : item,
+    );
+    return (
+      <TypedItems
+        items={namedItems}
+        estimatedItems={result.kind === 'list' ? result.estimatedItems : []}
+        onReview={onReview}
+        onLog={onLog}
+      />
+    );
   }
 
   const enterManually = () => onReview([createUnmatchedItem(result.query, result.amount)]);

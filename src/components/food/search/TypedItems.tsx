@@ -8,6 +8,7 @@ import {
 } from '../../../domain/meals';
 import { formatPortionWithGrams } from '../../../i18n/formatMeals';
 import { formatKcal, formatNumber } from '../../../i18n/formatNumbers';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { spacing } from '../../../theme';
 import { Button } from '../../Button';
 import { ListCard } from '../../ListCard';
@@ -18,14 +19,20 @@ import { FoodIcon } from '../FoodIcon';
 
 interface Props {
   items: CandidateItem[];
+  estimatedItems: CandidateItem[];
   onReview: (items: CandidateItem[]) => void;
   onLog?: (items: MealItem[]) => Promise<void>;
 }
 
 /** What a typed list or number was understood as. */
-export function TypedItems({ items, onReview, onLog }: Props) {
+export function TypedItems({ items, estimatedItems, onReview, onLog }: Props) {
   const { t } = useTranslation();
   const canLog = onLog !== undefined && items.every(isValidItem);
+
+  function formatSubtitle(item: CandidateItem): string | undefined {
+    const note = estimatedItems.includes(item) ? t('food.search.estimate') : null;
+    return joinDetails([formatPortionWithGrams(item), note]) || undefined;
+  }
 
   return (
     <>
@@ -35,7 +42,7 @@ export function TypedItems({ items, onReview, onLog }: Props) {
             key={index}
             leading={<FoodIcon itemName={item.name} />}
             title={item.name}
-            subtitle={formatPortionWithGrams(item) ?? undefined}
+            subtitle={formatSubtitle(item)}
             trailing={
               isValidItem(item) ? (
                 <Metric

@@ -153,3 +153,9 @@ it('lists a meal at 07:00 on 5 January in UTC+8 on 5 January', async () => {
 
   expect(await listStoredItems(dependencies, '2027-01-05')).toMatchObject([{ name: 'Latte' }]);
 });
+
+it('marks only the recipe in a typed list as an estimate', async () => {
+  await openAddMeal('200 g chicken curry, 150 g rice');
+
+  expect(await screen.findByText(/estimate/)).toHaveTextContent('200 g · estimate');
+});
